@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/shared/createRequiredContext';
+import type { DeviceServices } from './DeviceServices';
+
+export const [DeviceServicesProvider, useDeviceServices] =
+  createRequiredContext<DeviceServices>('DeviceServices');

@@ -1,0 +1,16 @@
+export type LocalNotification = {
+  id: string;
+  title: string;
+  body: string;
+  data: Record<string, string>;
+};
+
+export type Notifier = {
+  /** Resolves to whether notifications may be shown. */
+  requestPermission: () => Promise<boolean>;
+  showNotification: (notification: LocalNotification) => Promise<void>;
+  /** Reports each tap, including the one that launched the app. Returns the unsubscribe function. */
+  subscribeToPresses: (
+    listener: (data: LocalNotification['data']) => void,
+  ) => () => void;
+};
