@@ -1,0 +1,20 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('/assets/assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Medium';
+  src: url('/assets/assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('/assets/assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Bold';
+  src: url('/assets/assets/fonts/Inter-Bold.ttf');
+}
+
