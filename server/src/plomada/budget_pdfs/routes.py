@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("budget_pdfs", __name__)

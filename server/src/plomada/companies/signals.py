@@ -1,0 +1,3 @@
+from blinker import Signal
+
+company_created = Signal("Sent with the new `Company`, inside its transaction.")

@@ -1,0 +1,555 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "suppliers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("conditions", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suppliers")),
+        sa.UniqueConstraint("name", name=op.f("uq_suppliers_name")),
+    )
+    op.create_table(
+        "unpublished_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("arguments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unpublished_tasks")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("contractor", "client", "operator", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("is_email_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "confirm_email", "reset_password", name="codepurpose", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "logo",
+                "receipt",
+                "report",
+                "lesson",
+                name="mediapurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum("photo", "video", name="mediatype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("finish", sa.Text(), nullable=True),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "ud",
+                "m2",
+                "ml",
+                "kg",
+                "h",
+                "m3",
+                "l",
+                "t",
+                "pa",
+                name="unit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("list_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("image_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_products_supplier_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("supplier_id", "sku", name=op.f("uq_products_supplier_id_sku")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("renewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("iban", sa.Text(), nullable=True),
+        sa.Column("terms", sa.Text(), nullable=False),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column("default_vat_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["logo_id"], ["media.id"], name=op.f("fk_companies_logo_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_companies_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_companies_owner_id")),
+    )
+    op.create_table(
+        "clients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_clients_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_clients_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
+    )
+    op.create_index(
+        op.f("ix_clients_company_id_created_at"),
+        "clients",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_clients_user_id"), "clients", ["user_id"], unique=False)
+    op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "quoted",
+                "in_progress",
+                "finished",
+                "cancelled",
+                name="projectstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("planned_end_date", sa.Date(), nullable=False),
+        sa.Column("percent_complete", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "percent_complete BETWEEN 0 AND 100", name=op.f("ck_projects_percent_complete_range")
+        ),
+        sa.CheckConstraint("planned_end_date >= start_date", name=op.f("ck_projects_date_order")),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_projects_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_projects_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_index(op.f("ix_projects_client_id"), "projects", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_projects_company_id_created_at"),
+        "projects",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "budgets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("budget", "change_order", name="budgetkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "sent",
+                "approved",
+                "rejected",
+                "superseded",
+                name="budgetstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subtotal", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("vat_total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("planned_cost", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("uncosted_line_count", sa.Integer(), nullable=False),
+        sa.Column("terms", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_budgets_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_budgets")),
+        sa.UniqueConstraint(
+            "project_id", "kind", "version", name=op.f("uq_budgets_project_id_kind_version")
+        ),
+    )
+    op.create_table(
+        "invites",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_invites_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_invites_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_invites")),
+    )
+    op.create_index(op.f("ix_invites_project_id"), "invites", ["project_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "budget",
+                "payment",
+                "report",
+                "message",
+                "project",
+                name="notificationcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_notifications_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_project_id"), "notifications", ["project_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "project_members",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_project_members_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_project_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("project_id", "user_id", name=op.f("pk_project_members")),
+    )
+    op.create_index(
+        op.f("ix_project_members_user_id"), "project_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "budget_lines",
+        sa.Column("budget_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chapter", sa.Text(), nullable=True),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_name", sa.Text(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "ud",
+                "m2",
+                "ml",
+                "kg",
+                "h",
+                "m3",
+                "l",
+                "t",
+                "pa",
+                name="unit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("vat_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["budget_id"],
+            ["budgets.id"],
+            name=op.f("fk_budget_lines_budget_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_budget_lines_product_id")
+        ),
+        sa.PrimaryKeyConstraint("budget_id", "position", name=op.f("pk_budget_lines")),
+    )
+    op.create_table(
+        "contracts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("budget_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["budget_id"], ["budgets.id"], name=op.f("fk_contracts_budget_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_contracts_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contracts")),
+        sa.UniqueConstraint("project_id", name=op.f("uq_contracts_project_id")),
+    )
+    op.create_table(
+        "milestones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("paid_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "requested",
+                "approved",
+                "collecting",
+                "paid",
+                "disputed",
+                "failed",
+                name="milestonestate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contract_id"],
+            ["contracts.id"],
+            name=op.f("fk_milestones_contract_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_milestones")),
+    )
+    op.create_index(op.f("ix_milestones_contract_id"), "milestones", ["contract_id"], unique=False)
+    op.create_table(
+        "money_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("income", "expense", name="entrykind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("vat_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "materials",
+                "labour",
+                "subcontract",
+                "other",
+                "client_payment",
+                name="entrycategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("receipt_id", sa.Uuid(), nullable=True),
+        sa.Column("milestone_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["milestone_id"],
+            ["milestones.id"],
+            name=op.f("fk_money_entries_milestone_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_money_entries_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["receipt_id"],
+            ["media.id"],
+            name=op.f("fk_money_entries_receipt_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_money_entries")),
+    )
+    op.create_index(
+        op.f("ix_money_entries_milestone_id"), "money_entries", ["milestone_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_money_entries_project_id_date"),
+        "money_entries",
+        ["project_id", "date"],
+        unique=False,
+        postgresql_include=["kind", "amount", "vat_amount"],
+    )
+    op.create_index(
+        op.f("ix_money_entries_receipt_id"), "money_entries", ["receipt_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_money_entries_receipt_id"), table_name="money_entries")
+    op.drop_index(
+        op.f("ix_money_entries_project_id_date"),
+        table_name="money_entries",
+        postgresql_include=["kind", "amount", "vat_amount"],
+    )
+    op.drop_index(op.f("ix_money_entries_milestone_id"), table_name="money_entries")
+    op.drop_table("money_entries")
+    op.drop_index(op.f("ix_milestones_contract_id"), table_name="milestones")
+    op.drop_table("milestones")
+    op.drop_table("contracts")
+    op.drop_table("budget_lines")
+    op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
+    op.drop_table("project_members")
+    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_project_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_invites_project_id"), table_name="invites")
+    op.drop_table("invites")
+    op.drop_table("budgets")
+    op.drop_index(op.f("ix_projects_company_id_created_at"), table_name="projects")
+    op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
+    op.drop_table("projects")
+    op.drop_index(op.f("ix_clients_user_id"), table_name="clients")
+    op.drop_index(op.f("ix_clients_company_id_created_at"), table_name="clients")
+    op.drop_table("clients")
+    op.drop_table("companies")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_table("products")
+    op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_table("email_codes")
+    op.drop_table("users")
+    op.drop_table("unpublished_tasks")
+    op.drop_table("suppliers")

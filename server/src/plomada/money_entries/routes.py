@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("money_entries", __name__)
