@@ -1,0 +1,5 @@
+from dev.demo.firm import DemoFirm
+
+
+def seed_catalogue(firm: DemoFirm) -> None:
+    pass

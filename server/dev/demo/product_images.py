@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("product_images", __name__)
