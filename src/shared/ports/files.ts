@@ -9,13 +9,14 @@ export type LocalFile = {
 export type UploadRequest = {
   uri: string;
   url: string;
+  /** Must include `Content-Type`. */
   headers: Record<string, string>;
   timeoutMs: number;
   onProgress: (fraction: number) => void;
 };
 
 export type FileSystem = {
-  /** Copies a temporary file to permanent storage. The returned `uri` survives restarts. */
+  /** Copies a temporary file to permanent storage. The returned `uri` is opaque, and survives restarts and updates. */
   persistFile: (file: LocalFile) => Promise<LocalFile>;
   /** Deletes a persisted file. A missing file is not an error. */
   deleteFile: (uri: string) => Promise<void>;

@@ -5,7 +5,7 @@ export const MAX_VIDEO_DURATION_SECONDS = 60;
 
 export type MediaType = 'photo' | 'video';
 
-/** A photo is a JPEG of at most `MAX_PHOTO_EDGE_PX` on its long edge. */
+/** A photo is a JPEG (or a PNG from the gallery) of at most `MAX_PHOTO_EDGE_PX` on its long edge. */
 export type PickedMedia = LocalFile & {
   type: MediaType;
   width: number;

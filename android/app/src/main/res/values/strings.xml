@@ -1,3 +1,5 @@
 <resources>
-    <string name="app_name">Plomada</string>
+    <string name="app_name" translatable="false">Plomada</string>
+    <string name="activity_channel_name">Project activity</string>
+    <string name="activity_channel_description">Budgets, payments, progress reports and messages</string>
 </resources>

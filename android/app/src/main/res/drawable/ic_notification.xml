@@ -1,0 +1,14 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- The bob of assets/icon.svg, cropped for the status bar. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="84"
+    android:viewportHeight="84">
+    <group android:translateX="-12" android:translateY="-12">
+        <path android:fillColor="#FFFFFF" android:pathData="M52.25,15h3.5V30h-3.5z" />
+        <path android:fillColor="#FFFFFF" android:pathData="M48.5,28h11q2.5,0 2.5,2.5v4q0,2.5 -2.5,2.5h-11q-2.5,0 -2.5,-2.5v-4q0,-2.5 2.5,-2.5z" />
+        <path android:fillColor="#FFFFFF" android:pathData="M54,39.5H43L33.5,53L54,93z" />
+        <path android:fillColor="#FFFFFF" android:fillAlpha="0.72" android:pathData="M54,39.5H65L74.5,53L54,93z" />
+    </group>
+</vector>
