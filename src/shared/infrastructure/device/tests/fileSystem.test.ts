@@ -10,6 +10,10 @@ import {
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual<object>('./memoryFileSystem'),
 );
+jest.mock('uuid', () => ({
+  v4: () => Math.random().toString(36).slice(2),
+  v5: (name: string) => name,
+}));
 
 const PDF_URL = 'https://files.example.com/1.pdf?signature=a';
 const photo = {

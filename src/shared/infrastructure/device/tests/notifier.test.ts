@@ -6,8 +6,22 @@ import notifee, {
 import { notifier, registerBackgroundNotificationHandler } from '../notifier';
 
 jest.mock('@notifee/react-native', () => ({
-  ...jest.requireActual<object>('@notifee/react-native/jest-mock'),
   __esModule: true,
+  default: {
+    requestPermission: jest.fn(),
+    displayNotification: jest.fn(),
+    getInitialNotification: jest.fn(),
+    onForegroundEvent: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+  },
+  AndroidImportance: { HIGH: 4 },
+  AuthorizationStatus: {
+    NOT_DETERMINED: -1,
+    DENIED: 0,
+    AUTHORIZED: 1,
+    PROVISIONAL: 2,
+  },
+  EventType: { DISMISSED: 0, PRESS: 1 },
 }));
 
 const library = jest.mocked(notifee);
