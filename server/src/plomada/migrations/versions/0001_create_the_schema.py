@@ -166,6 +166,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", name=op.f("uq_companies_owner_id")),
     )
     op.create_table(
+        "courses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("cover_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_id"], ["media.id"], name=op.f("fk_courses_cover_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+    )
+    op.create_index("uq_courses_title", "courses", [sa.literal_column("lower(title)")], unique=True)
+    op.create_table(
         "clients",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -189,6 +202,59 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_clients_user_id"), "clients", ["user_id"], unique=False)
+    op.create_table(
+        "lessons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("video_id", sa.Uuid(), nullable=True),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_lessons_course_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_id"], ["media.id"], name=op.f("fk_lessons_video_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
+    )
+    op.create_index(op.f("ix_lessons_course_id"), "lessons", ["course_id"], unique=False)
+    op.create_table(
+        "lesson_images",
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"],
+            ["lessons.id"],
+            name=op.f("fk_lesson_images_lesson_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_lesson_images_media_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("lesson_id", "media_id", name=op.f("pk_lesson_images")),
+    )
+    op.create_table(
+        "lesson_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"],
+            ["lessons.id"],
+            name=op.f("fk_lesson_progress_lesson_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_lesson_progress_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "lesson_id", name=op.f("pk_lesson_progress")),
+    )
+    op.create_index(
+        op.f("ix_lesson_progress_lesson_id"), "lesson_progress", ["lesson_id"], unique=False
+    )
     op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -540,9 +606,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_projects_company_id_created_at"), table_name="projects")
     op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
     op.drop_table("projects")
+    op.drop_index(op.f("ix_lesson_progress_lesson_id"), table_name="lesson_progress")
+    op.drop_table("lesson_progress")
+    op.drop_table("lesson_images")
+    op.drop_index(op.f("ix_lessons_course_id"), table_name="lessons")
+    op.drop_table("lessons")
     op.drop_index(op.f("ix_clients_user_id"), table_name="clients")
     op.drop_index(op.f("ix_clients_company_id_created_at"), table_name="clients")
     op.drop_table("clients")
+    op.drop_index("uq_courses_title", table_name="courses")
+    op.drop_table("courses")
     op.drop_table("companies")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
