@@ -376,6 +376,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/uploads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Get the URL and headers with which to PUT a file. Repeating `id` gives a fresh URL. */
+        post: operations["create_upload_target"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/uploads/{upload_id}/complete": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Validate the file and store it without metadata. A repeat returns the stored media. */
+        post: operations["complete_upload"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -512,6 +546,38 @@ export interface components {
             /** Password */
             password: string;
         };
+        /**
+         * MediaPurpose
+         * @enum {string}
+         */
+        MediaPurpose: "logo" | "receipt" | "report" | "lesson";
+        /**
+         * MediaResponse
+         * @description The URLs are short-lived. `thumbnailUrl` is null until the worker has made the thumbnail.
+         */
+        MediaResponse: {
+            /** Durationseconds */
+            durationSeconds: number | null;
+            /** Height */
+            height: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Thumbnailurl */
+            thumbnailUrl: string | null;
+            type: components["schemas"]["MediaType"];
+            /** Url */
+            url: string;
+            /** Width */
+            width: number;
+        };
+        /**
+         * MediaType
+         * @enum {string}
+         */
+        MediaType: "photo" | "video";
         /** MemberPage */
         MemberPage: {
             /** Items */
@@ -722,6 +788,31 @@ export interface components {
             /** Token */
             token: string;
             user: components["schemas"]["UserResponse"];
+        };
+        /** UploadRequest */
+        UploadRequest: {
+            /** Contenttype */
+            contentType: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            purpose: components["schemas"]["MediaPurpose"];
+            /**
+             * Size
+             * @description In bytes.
+             */
+            size: number;
+        };
+        /** UploadTargetResponse */
+        UploadTargetResponse: {
+            /** Headers */
+            headers: {
+                [key: string]: string;
+            };
+            /** Url */
+            url: string;
         };
         /** UserResponse */
         UserResponse: {
@@ -1492,6 +1583,70 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ProjectResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_upload_target: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UploadRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UploadTargetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    complete_upload: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                upload_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MediaResponse"];
                 };
             };
             /** @description Unprocessable Content */

@@ -89,11 +89,23 @@ def upgrade() -> None:
             sa.Enum("photo", "video", name="mediatype", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("duration_seconds", sa.Integer(), nullable=True),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(
+        op.f("ix_media_created_at"),
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_attached"),
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
@@ -132,6 +144,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
         sa.UniqueConstraint("supplier_id", "sku", name=op.f("uq_products_supplier_id_sku")),
     )
+    op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "logo",
+                "receipt",
+                "report",
+                "lesson",
+                name="mediapurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum("photo", "video", name="mediatype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_uploads_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_uploads_requested_at"), "uploads", ["requested_at"], unique=False)
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -619,8 +661,14 @@ def downgrade() -> None:
     op.drop_table("companies")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_uploads_requested_at"), table_name="uploads")
+    op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
+    op.drop_table("uploads")
     op.drop_table("products")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_index(
+        op.f("ix_media_created_at"), table_name="media", postgresql_where=sa.text("NOT is_attached")
+    )
     op.drop_table("media")
     op.drop_table("email_codes")
     op.drop_table("users")
