@@ -136,6 +136,76 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/budget-line-suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the company's latest free lines in one page, which the app searches offline. */
+        get: operations["list_line_suggestions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/budgets/{budget_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read a budget with its lines and costs. */
+        get: operations["get_budget"];
+        /** Replace a draft's lines. A stale `revision` is a 409; repeating `mutationId` succeeds. */
+        put: operations["save_budget"];
+        post?: never;
+        /** Delete a draft. */
+        delete: operations["delete_budget"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/budgets/{budget_id}/record-approval": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record an approval that the client gave on paper or by phone. */
+        post: operations["record_budget_approval"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/budgets/{budget_id}/send": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Lock a draft at `revision`, supersede the sent version and notify the client. */
+        post: operations["send_budget"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/clients": {
         parameters: {
             query?: never;
@@ -239,6 +309,74 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/portal/budgets/{budget_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read a budget as it was sent. */
+        get: operations["get_portal_budget"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/portal/budgets/{budget_id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve this exact version. A superseded one is a 409. */
+        post: operations["approve_budget"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/portal/budgets/{budget_id}/reject": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reject this version with a reason. */
+        post: operations["reject_budget"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/portal/projects/{project_id}/budgets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the budgets and change orders sent for a project, latest first. */
+        get: operations["list_portal_budgets"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/projects": {
         parameters: {
             query?: never;
@@ -268,6 +406,24 @@ export interface paths {
         /** Replace a project's details. */
         put: operations["update_project"];
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/projects/{project_id}/budgets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a project's budget versions and change orders, newest first. */
+        get: operations["list_budgets"];
+        put?: never;
+        /** Create a draft. Repeating `id` returns the stored one. */
+        post: operations["create_budget"];
         delete?: never;
         options?: never;
         head?: never;
@@ -414,6 +570,244 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /**
+         * ApprovalChannel
+         * @description `PAPER` and `PHONE` approvals are recorded by the contractor.
+         * @enum {string}
+         */
+        ApprovalChannel: "app" | "paper" | "phone";
+        /**
+         * BudgetKind
+         * @enum {string}
+         */
+        BudgetKind: "budget" | "change_order";
+        /**
+         * BudgetLineProductResponse
+         * @description The catalogue's current data, which the line's snapshot may differ from.
+         */
+        BudgetLineProductResponse: {
+            /** Discountpct */
+            discountPct: string;
+            /** Imageurl */
+            imageUrl: string | null;
+            /** Listprice */
+            listPrice: string;
+        };
+        /** BudgetLineRequest */
+        BudgetLineRequest: {
+            /**
+             * Catalogueprice
+             * @default null
+             */
+            cataloguePrice?: string | null;
+            /**
+             * Chapter
+             * @default null
+             */
+            chapter?: string | null;
+            /** Description */
+            description: string;
+            /**
+             * Discountpct
+             * @default 0.00
+             */
+            discountPct?: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id?: string;
+            /**
+             * Productid
+             * @default null
+             */
+            productId?: string | null;
+            /** Qty */
+            qty: string;
+            /**
+             * Suppliername
+             * @default null
+             */
+            supplierName?: string | null;
+            unit: components["schemas"]["Unit"];
+            /**
+             * Unitcost
+             * @default null
+             */
+            unitCost?: string | null;
+            /** Unitprice */
+            unitPrice: string;
+            /** Vatpct */
+            vatPct: string;
+        };
+        /** BudgetLineResponse */
+        BudgetLineResponse: {
+            /** Catalogueprice */
+            cataloguePrice: string | null;
+            /** Chapter */
+            chapter: string | null;
+            /** Description */
+            description: string;
+            /** Discountpct */
+            discountPct: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            product: components["schemas"]["BudgetLineProductResponse"] | null;
+            /** Productid */
+            productId: string | null;
+            /** Qty */
+            qty: string;
+            /** Suppliername */
+            supplierName: string | null;
+            unit: components["schemas"]["Unit"];
+            /** Unitcost */
+            unitCost: string | null;
+            /** Unitprice */
+            unitPrice: string;
+            /** Vatpct */
+            vatPct: string;
+        };
+        /** BudgetResponse */
+        BudgetResponse: {
+            approvalChannel: components["schemas"]["ApprovalChannel"] | null;
+            /** Approvedat */
+            approvedAt: string | null;
+            /** Approvername */
+            approverName: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Iscontracted
+             * @description Whether the contract was made from this budget.
+             */
+            isContracted: boolean;
+            kind: components["schemas"]["BudgetKind"];
+            /** Lines */
+            lines: components["schemas"]["BudgetLineResponse"][];
+            /** Number */
+            number: number | null;
+            /** Plannedcost */
+            plannedCost: string;
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            /** Rejectedat */
+            rejectedAt: string | null;
+            /** Rejectionreason */
+            rejectionReason: string | null;
+            /** Revision */
+            revision: number;
+            /**
+             * Savedat
+             * Format: date-time
+             */
+            savedAt: string;
+            /** Sentat */
+            sentAt: string | null;
+            state: components["schemas"]["BudgetState"];
+            /** Subtotal */
+            subtotal: string;
+            /** Terms */
+            terms: string;
+            /** Title */
+            title: string;
+            /** Total */
+            total: string;
+            /** Uncostedlinecount */
+            uncostedLineCount: number;
+            /** Validuntil */
+            validUntil: string | null;
+            /** Vattotal */
+            vatTotal: string;
+            /** Version */
+            version: number;
+        };
+        /**
+         * BudgetState
+         * @enum {string}
+         */
+        BudgetState: "draft" | "sent" | "approved" | "rejected" | "superseded";
+        /** BudgetSummaryPage */
+        BudgetSummaryPage: {
+            /** Items */
+            items: components["schemas"]["BudgetSummaryResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** BudgetSummaryResponse */
+        BudgetSummaryResponse: {
+            approvalChannel: components["schemas"]["ApprovalChannel"] | null;
+            /** Approvedat */
+            approvedAt: string | null;
+            /** Approvername */
+            approverName: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Iscontracted
+             * @description Whether the contract was made from this budget.
+             */
+            isContracted: boolean;
+            kind: components["schemas"]["BudgetKind"];
+            /** Number */
+            number: number | null;
+            /** Plannedcost */
+            plannedCost: string;
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            /** Rejectedat */
+            rejectedAt: string | null;
+            /** Rejectionreason */
+            rejectionReason: string | null;
+            /** Revision */
+            revision: number;
+            /**
+             * Savedat
+             * Format: date-time
+             */
+            savedAt: string;
+            /** Sentat */
+            sentAt: string | null;
+            state: components["schemas"]["BudgetState"];
+            /** Subtotal */
+            subtotal: string;
+            /** Title */
+            title: string;
+            /** Total */
+            total: string;
+            /** Uncostedlinecount */
+            uncostedLineCount: number;
+            /** Validuntil */
+            validUntil: string | null;
+            /** Vattotal */
+            vatTotal: string;
+            /** Version */
+            version: number;
+        };
         /** ClientPage */
         ClientPage: {
             /** Items */
@@ -539,6 +933,23 @@ export interface components {
          * @enum {string}
          */
         Language: "en" | "es";
+        /** LineSuggestionPage */
+        LineSuggestionPage: {
+            /** Items */
+            items: components["schemas"]["LineSuggestionResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** LineSuggestionResponse */
+        LineSuggestionResponse: {
+            /** Description */
+            description: string;
+            unit: components["schemas"]["Unit"];
+            /** Unitcost */
+            unitCost: string | null;
+            /** Unitprice */
+            unitPrice: string;
+        };
         /** LoginRequest */
         LoginRequest: {
             /** Email */
@@ -601,6 +1012,23 @@ export interface components {
              * Format: uuid
              */
             userId: string;
+        };
+        /** NewBudgetRequest */
+        NewBudgetRequest: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id?: string;
+            /** @default budget */
+            kind?: components["schemas"]["BudgetKind"];
+            /** Lines */
+            lines?: components["schemas"]["BudgetLineRequest"][];
+            /**
+             * Title
+             * @default
+             */
+            title?: string;
         };
         /** NewClientRequest */
         NewClientRequest: {
@@ -667,6 +1095,134 @@ export interface components {
             email: string;
             /** Password */
             password: string;
+        };
+        /** PortalBudgetLineResponse */
+        PortalBudgetLineResponse: {
+            /** Chapter */
+            chapter: string | null;
+            /** Description */
+            description: string;
+            /** Discountpct */
+            discountPct: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Qty */
+            qty: string;
+            unit: components["schemas"]["Unit"];
+            /** Unitprice */
+            unitPrice: string;
+            /** Vatpct */
+            vatPct: string;
+        };
+        /** PortalBudgetResponse */
+        PortalBudgetResponse: {
+            approvalChannel: components["schemas"]["ApprovalChannel"] | null;
+            /** Approvedat */
+            approvedAt: string | null;
+            /** Approvername */
+            approverName: string | null;
+            /** Companyaddress */
+            companyAddress: string | null;
+            /** Companyname */
+            companyName: string;
+            /** Companyphone */
+            companyPhone: string | null;
+            /** Companytaxid */
+            companyTaxId: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["BudgetKind"];
+            /** Lines */
+            lines: components["schemas"]["PortalBudgetLineResponse"][];
+            /** Number */
+            number: number;
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            /** Projectname */
+            projectName: string;
+            /** Rejectedat */
+            rejectedAt: string | null;
+            /** Rejectionreason */
+            rejectionReason: string | null;
+            /**
+             * Sentat
+             * Format: date-time
+             */
+            sentAt: string;
+            state: components["schemas"]["BudgetState"];
+            /** Subtotal */
+            subtotal: string;
+            /** Terms */
+            terms: string;
+            /** Title */
+            title: string;
+            /** Total */
+            total: string;
+            /**
+             * Validuntil
+             * Format: date
+             */
+            validUntil: string;
+            /** Vattotal */
+            vatTotal: string;
+            /** Version */
+            version: number;
+        };
+        /** PortalBudgetSummaryPage */
+        PortalBudgetSummaryPage: {
+            /** Items */
+            items: components["schemas"]["PortalBudgetSummaryResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** PortalBudgetSummaryResponse */
+        PortalBudgetSummaryResponse: {
+            approvalChannel: components["schemas"]["ApprovalChannel"] | null;
+            /** Approvedat */
+            approvedAt: string | null;
+            /** Approvername */
+            approverName: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["BudgetKind"];
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            /** Rejectedat */
+            rejectedAt: string | null;
+            /** Rejectionreason */
+            rejectionReason: string | null;
+            /**
+             * Sentat
+             * Format: date-time
+             */
+            sentAt: string;
+            state: components["schemas"]["BudgetState"];
+            /** Title */
+            title: string;
+            /** Total */
+            total: string;
+            /**
+             * Validuntil
+             * Format: date
+             */
+            validUntil: string;
+            /** Version */
+            version: number;
         };
         /** ProjectPage */
         ProjectPage: {
@@ -749,6 +1305,14 @@ export interface components {
          * @enum {string}
          */
         ProjectStatus: "draft" | "quoted" | "in_progress" | "finished" | "cancelled";
+        /** RecordApprovalRequest */
+        RecordApprovalRequest: {
+            /**
+             * Channel
+             * @enum {string}
+             */
+            channel: "paper" | "phone";
+        };
         /** RegistrationRequest */
         RegistrationRequest: {
             /**
@@ -773,6 +1337,11 @@ export interface components {
              */
             role: "contractor" | "client";
         };
+        /** RejectBudgetRequest */
+        RejectBudgetRequest: {
+            /** Reason */
+            reason: string;
+        };
         /** ResetCodeRequest */
         ResetCodeRequest: {
             /** Email */
@@ -783,12 +1352,44 @@ export interface components {
          * @enum {string}
          */
         Role: "contractor" | "client" | "operator";
+        /** SaveBudgetRequest */
+        SaveBudgetRequest: {
+            /** Lines */
+            lines: components["schemas"]["BudgetLineRequest"][];
+            /**
+             * Mutationid
+             * Format: uuid
+             */
+            mutationId?: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Title
+             * @default
+             */
+            title?: string;
+        };
+        /** SendBudgetRequest */
+        SendBudgetRequest: {
+            /** Revision */
+            revision: number;
+            /**
+             * Validitydays
+             * @default 30
+             */
+            validityDays?: number;
+        };
         /** SessionResponse */
         SessionResponse: {
             /** Token */
             token: string;
             user: components["schemas"]["UserResponse"];
         };
+        /**
+         * Unit
+         * @enum {string}
+         */
+        Unit: "ud" | "m2" | "ml" | "kg" | "h" | "m3" | "l" | "t" | "pa";
         /** UploadRequest */
         UploadRequest: {
             /** Contenttype */
@@ -1087,6 +1688,200 @@ export interface operations {
             };
         };
     };
+    list_line_suggestions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LineSuggestionPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_budget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BudgetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_budget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SaveBudgetRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BudgetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_budget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_budget_approval: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordApprovalRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BudgetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    send_budget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SendBudgetRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BudgetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_clients: {
         parameters: {
             query?: {
@@ -1311,6 +2106,137 @@ export interface operations {
             };
         };
     };
+    get_portal_budget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PortalBudgetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    approve_budget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PortalBudgetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reject_budget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RejectBudgetRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PortalBudgetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_portal_budgets: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PortalBudgetSummaryPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_projects: {
         parameters: {
             query?: {
@@ -1398,6 +2324,75 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ProjectResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_budgets: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BudgetSummaryPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_budget: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewBudgetRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BudgetResponse"];
                 };
             };
             /** @description Unprocessable Content */

@@ -354,6 +354,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -373,10 +374,35 @@ def upgrade() -> None:
         sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("planned_cost", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("uncosted_line_count", sa.Integer(), nullable=False),
-        sa.Column("terms", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("recent_mutation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("number", sa.Integer(), nullable=True),
+        sa.Column("valid_until", sa.Date(), nullable=True),
+        sa.Column("terms", sa.Text(), nullable=False),
+        sa.Column("company_name", sa.Text(), nullable=True),
+        sa.Column("company_tax_id", sa.Text(), nullable=True),
+        sa.Column("company_address", sa.Text(), nullable=True),
+        sa.Column("company_phone", sa.Text(), nullable=True),
+        sa.Column("client_name", sa.Text(), nullable=True),
+        sa.Column("project_name", sa.Text(), nullable=True),
+        sa.Column("project_address", sa.Text(), nullable=True),
         sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "approval_channel",
+            sa.Enum("app", "paper", "phone", name="approvalchannel", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("approver_id", sa.Uuid(), nullable=True),
+        sa.Column("approver_name", sa.Text(), nullable=True),
+        sa.Column("rejected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint("total = subtotal + vat_total", name=op.f("ck_budgets_total_sum")),
+        sa.ForeignKeyConstraint(
+            ["approver_id"], ["users.id"], name=op.f("fk_budgets_approver_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(
             ["project_id"], ["projects.id"], name=op.f("fk_budgets_project_id"), ondelete="CASCADE"
         ),
@@ -385,6 +411,7 @@ def upgrade() -> None:
             "project_id", "kind", "version", name=op.f("uq_budgets_project_id_kind_version")
         ),
     )
+    op.create_index(op.f("ix_budgets_approver_id"), "budgets", ["approver_id"], unique=False)
     op.create_table(
         "invites",
         sa.Column("code", sa.Text(), nullable=False),
@@ -472,6 +499,7 @@ def upgrade() -> None:
         sa.Column("chapter", sa.Text(), nullable=True),
         sa.Column("product_id", sa.Uuid(), nullable=True),
         sa.Column("supplier_name", sa.Text(), nullable=True),
+        sa.Column("catalogue_price", sa.Numeric(precision=14, scale=2), nullable=True),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column(
             "unit",
@@ -644,6 +672,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_invites_project_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_budgets_approver_id"), table_name="budgets")
     op.drop_table("budgets")
     op.drop_index(op.f("ix_projects_company_id_created_at"), table_name="projects")
     op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
