@@ -1,3 +1,4 @@
+import math
 import uuid
 
 from sqlalchemy import ForeignKey, Index, func
@@ -6,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plomada.core.database import Base, CreationTime, PrimaryKey
 from plomada.media.models import Media
+
+WORDS_PER_MINUTE = 150
 
 
 class Course(Base):
@@ -46,17 +49,24 @@ class Lesson(Base):
     is_published: Mapped[bool] = mapped_column(default=False)
 
     course: Mapped[Course] = relationship(back_populates="lessons")
-    video: Mapped[Media | None] = relationship(lazy="selectin")
+    video: Mapped[Media | None] = relationship()
     image_links: Mapped[list["LessonImage"]] = relationship(
         order_by="LessonImage.position",
         collection_class=ordering_list("position"),
         cascade="all, delete-orphan",
-        lazy="selectin",
     )
 
     @property
     def images(self) -> list[Media]:
         return [link.media for link in self.image_links]
+
+    @property
+    def has_video(self) -> bool:
+        return self.video_id is not None
+
+    @property
+    def reading_minutes(self) -> int:
+        return math.ceil(len(self.body.split()) / WORDS_PER_MINUTE)
 
 
 class LessonImage(Base):
