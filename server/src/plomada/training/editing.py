@@ -58,8 +58,10 @@ def _delete_unused_media(previous_media: list[Media], kept_media: Iterable[Media
 
 def save_course(operator: User, course: Course, request: CourseRequest) -> Course:
     previous_media = _list_cover_media(course)
-    course.cover = request.cover_id and _resolve_media(
-        operator, request.cover_id, MediaType.PHOTO, previous_media
+    course.cover = (
+        _resolve_media(operator, request.cover_id, MediaType.PHOTO, previous_media)
+        if request.cover_id
+        else None
     )
     course.title, course.summary = request.title, request.summary
     db.session.add(course)
@@ -85,8 +87,10 @@ def update_lesson(operator: User, lesson: Lesson, request: LessonRequest) -> Les
         _resolve_media(operator, media_id, MediaType.PHOTO, previous_media)
         for media_id in dict.fromkeys(request.image_ids)
     ]
-    lesson.video = request.video_id and _resolve_media(
-        operator, request.video_id, MediaType.VIDEO, previous_media
+    lesson.video = (
+        _resolve_media(operator, request.video_id, MediaType.VIDEO, previous_media)
+        if request.video_id
+        else None
     )
     lesson.title, lesson.body = request.title, request.body
     lesson.is_published = request.is_published

@@ -20,7 +20,7 @@ class CourseRequest(RequestSchema):
 class LessonRequest(RequestSchema):
     title: Name
     body: Annotated[Text, Field(min_length=1, max_length=20_000)]
-    image_ids: Annotated[list[uuid.UUID], Field(max_length=MAX_LESSON_IMAGES)] = []
+    image_ids: list[uuid.UUID] = Field(default_factory=list, max_length=MAX_LESSON_IMAGES)
     video_id: uuid.UUID | None = None
     is_published: bool = False
 
