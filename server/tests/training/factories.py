@@ -11,5 +11,6 @@ def create_course(**fields):
 def create_lesson(course=None, **fields):
     defaults = {"title": "Check the substrate", "body": "Use a straightedge.", "is_published": True}
     lesson = Lesson(**defaults | fields)
-    (course or create_course()).lessons.append(lesson)
+    course = course or create_course()
+    course.lessons.append(lesson)
     return save_record(lesson)
