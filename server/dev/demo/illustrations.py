@@ -57,7 +57,7 @@ ILLUSTRATIONS: dict[str, list[Shape]] = {
     "sink": [_box("white", 0, 0, 160, 120, radius=0), _box("body", 32, 28, 128, 102, radius=9), _box("shade", 36, 32, 124, 98, radius=7), _box("body", 41, 40, 122, 96, radius=7), _oval("light", 71, 60, 89, 78), _oval("ink", 76, 65, 84, 73), _oval("shade", 73, 11, 87, 25), _box("light", 77, 16, 83, 48, radius=3)],
     "door": [FLOOR, _box("shade", 54, 9, 106, 102), _box("body", 58, 13, 102, 102, radius=0), _box("shade", 65, 21, 95, 54), _box("light", 66.2, 22.2, 95, 54), _box("shade", 65, 66, 95, 94), _box("light", 66.2, 67.2, 95, 94), _oval("ink", 95, 57.5, 100, 62.5), _box("ink", 88, 59, 98, 61)],
     "window": [_box("shade", 38, 18, 122, 98, radius=2), _box("body", 41, 21, 79.5, 95), _box("body", 80.5, 21, 119, 95), _box("glass", 46, 26, 74.5, 90), _box("glass", 85.5, 26, 114, 90), _polygon("glint", 46, 56, 68, 26, 74.5, 26, 74.5, 32, 46, 70), _polygon("glint", 85.5, 72, 114, 34, 114, 46, 85.5, 84), _box("steel", 82, 52, 84, 66), _box("white", 33, 98, 127, 103)],
-    "paint_tin": [*GROUND, _arc("ink", 49, 14, 111, 76, width=1.5), _box("steel", 52, 38, 108, 105, radius=4), _box("body", 52, 48, 108, 98, radius=0), _box("shade", 101, 48, 108, 98, radius=0), _box("china", 50, 35, 110, 42, radius=2), _box("white", 63, 59, 97, 87, radius=3), _oval("shade", 75, 66, 85, 76), _polygon("shade", 80, 61, 84.4, 68.6, 75.6, 68.6), _box("steel", 69, 80, 91, 82)],
+    "paint_tin": [*GROUND, _arc("ink", 49, 14, 111, 76, width=1.5), _box("steel", 52, 38, 108, 105, radius=4), _box("body", 52, 48, 108, 98, radius=0), _box("shade", 101, 48, 108, 98, radius=0), _box("white", 50, 35, 110, 42, radius=2), _box("white", 63, 59, 97, 87, radius=3), _oval("shade", 75, 66, 85, 76), _polygon("shade", 80, 61, 84.4, 68.6, 75.6, 68.6), _box("steel", 69, 80, 91, 82)],
     "sack": [*GROUND, _box("paper", 50, 22, 110, 105, radius=8), _polygon("crease", 48, 17, 112, 17, 108, 27, 52, 27), _box("blue", 50, 40, 110, 58, radius=0), _box("white", 60, 45, 100, 48), _box("white", 60, 51, 84, 53), _oval("white", 66, 65, 94, 93), _oval("body", 69, 68, 91, 90), _box("crease", 104, 62, 106, 98)],
     "roll": [*GROUND, _polygon("light", 60, 96, 132, 96, 142, 106, 54, 106), _box("body", 30, 48, 116, 102, radius=26), _box("white", 62, 48, 84, 102, radius=0), _box("blue", 66, 48, 80, 102, radius=0), _oval("shade", 92, 48, 130, 102), _oval("light", 96, 54, 126, 96), _oval("shade", 100, 60, 122, 90), _oval("light", 104, 66, 118, 84), _oval("ink", 108, 71, 114, 79)],
     "boards": [*(shape for y in (78, 68, 58) for shape in (_polygon("white", 22, y, 84, y + 22, 140, y - 6, 140, y, 84, y + 28, 22, y + 6), _polygon("board", 22, y, 78, y - 30, 140, y - 6, 84, y + 22))), _polygon("blue", 36, 60, 84, 34, 88, 35.5, 40, 61.5)],
@@ -72,7 +72,9 @@ ILLUSTRATIONS: dict[str, list[Shape]] = {
 
 
 def _mix_colour(colour: str, target_level: int, fraction: float) -> str:
-    levels = (round(level + (target_level - level) * fraction) for level in ImageColor.getrgb(colour))
+    levels = (
+        round(level + (target_level - level) * fraction) for level in ImageColor.getrgb(colour)
+    )
     return "#" + bytes(levels).hex()
 
 

@@ -4,7 +4,12 @@ from typing import NamedTuple
 
 from plomada.core.units import Unit
 
-FLOORS, WOOD, TAPS, BATHROOMS = "Floors and walls", "Wood and laminate", "Taps and showers", "Bathrooms"
+FLOORS, WOOD, TAPS, BATHROOMS = (
+    "Floors and walls",
+    "Wood and laminate",
+    "Taps and showers",
+    "Bathrooms",
+)
 KITCHENS, DOORS, PAINT, MORTARS = "Kitchens", "Doors and windows", "Paint", "Mortars and adhesives"
 DRYWALL, ELECTRICAL, PLUMBING = "Drywall and masonry", "Electrical", "Plumbing and heating"
 
@@ -86,7 +91,7 @@ FAMILIES = [
     ProductFamily(FLOORS, "Marble-effect tile {} {}", "marble_tile", M2, {"60×60": 46, "60×120": 59, "120×260": 96}, MARBLES, {"Material": "Polished porcelain", "Thickness": "9 mm", "Slip resistance": "Class 1"}, "til"),
     ProductFamily(FLOORS, "Glass mosaic {} {}", "mosaic", M2, {"2.5×2.5": 38, "5×5": 44}, GLAZES, {"Material": "Recycled glass on mesh", "Use": "Showers and pools"}, "til"),
     ProductFamily(FLOORS, "Terrazzo tile {} {}", "terrazzo", M2, {"40×40": 39, "60×60": 55}, ("Ivory", "Pearl matt", "Sand matt"), {"Material": "Marble chips in cement", "Thickness": "18 mm"}),
-    ProductFamily(FLOORS, "Microcement {} {}", "concrete", M2, {"2 mm": 28, "3 mm": 34}, ("Stone", "Grey", "Clay", "Sage"), {"System": "Base, finish and sealer", "Walkable after": "48 hours"}, "microcement"),
+    ProductFamily(FLOORS, "Microcement {} {}", "concrete", M2, {"2 mm": 28, "3 mm": 34}, ("Stone", "Grey", "Clay", "Sage"), {"System": "Base, finish and sealer", "Walkable after": "48 hours"}),
     ProductFamily(WOOD, "Laminate plank {} {}", "plank", M2, {"AC4, 7 mm": 17, "AC4, 8 mm": 20, "AC5, 8 mm": 25, "AC5, 10 mm": 31, "AC6, 12 mm": 39}, WOODS, {"Core": "Water-resistant HDF", "Fitting": "Floating, click joint", "Pack": "2.13 m²"}, "laminate"),
     ProductFamily(WOOD, "Engineered wood floor {} {}", "plank", M2, {"14 mm": 58, "15 mm": 69, "20 mm": 92}, WOODS, {"Wear layer": "3.5 mm", "Underfloor heating": "Suitable"}, "laminate"),
     ProductFamily(WOOD, "Vinyl plank {} {}", "plank", M2, {"4 mm": 24, "5 mm": 29, "6.5 mm": 36}, WOODS, {"Core": "Rigid SPC", "Use": "Kitchens and bathrooms"}, "laminate"),
@@ -108,8 +113,8 @@ FAMILIES = [
     ProductFamily(PAINT, "Washable matt wall paint {} {}", "paint_tin", PIECE, {"1 l": 11, "4 l": 32, "10 l": 64, "15 l": 86}, COLOURS, {"Coverage": "10 m²/l per coat", "Recoat after": "4 hours"}, "paint"),
     ProductFamily(PAINT, "Façade paint {} {}", "paint_tin", PIECE, {"4 l": 39, "15 l": 109}, COLOURS, {"Coverage": "7 m²/l per coat", "Binder": "Siloxane"}, "paint"),
     ProductFamily(PAINT, "Satin enamel {} {}", "paint_tin", PIECE, {"750 ml": 17, "2.5 l": 44}, COLOURS, {"Base": "Water", "Use": "Wood and metal"}, "paint"),
-    ProductFamily(MORTARS, "Flexible adhesive {} {}", "sack", PIECE, {"C1TE, 25 kg": 9.5, "C2TE, 25 kg": 18, "C2TE S1, 25 kg": 27}, CEMENTS, {"Consumption": "3 to 5 kg/m²", "Open time": "30 minutes"}, "adhesive"),
-    ProductFamily(MORTARS, "Grout {} {}", "sack", PIECE, {"CG2, 2 kg": 6.9, "CG2, 5 kg": 13.5}, COLOURS, {"Joint width": "1 to 15 mm"}, "adhesive"),
+    ProductFamily(MORTARS, "Flexible adhesive {} {}", "sack", PIECE, {"C1TE, 25 kg": 9.5, "C2TE, 25 kg": 18, "C2TE S1, 25 kg": 27}, CEMENTS, {"Consumption": "3 to 5 kg/m²", "Open time": "30 minutes"}, "til"),
+    ProductFamily(MORTARS, "Grout {} {}", "sack", PIECE, {"CG2, 2 kg": 6.9, "CG2, 5 kg": 13.5}, COLOURS, {"Joint width": "1 to 15 mm"}, "til"),
     ProductFamily(MORTARS, "Self-levelling compound {} {}", "sack", PIECE, {"1–10 mm, 25 kg": 21, "5–40 mm, 25 kg": 17}, ("Grey",), {"Consumption": "1.6 kg/m² per mm"}),
     ProductFamily(MORTARS, "Waterproofing membrane {} {}", "roll", PIECE, {"5 m²": 64, "10 m²": 119, "30 m²": 319}, NO_FINISH, {"Material": "Polyethylene with fleece", "Use": "Showers and terraces"}, "waterproof"),
     ProductFamily(DRYWALL, "Plasterboard {} {}", "boards", M2, {"standard, 13 mm": 4.6, "standard, 15 mm": 5.6, "moisture-resistant, 13 mm": 7.9, "fire-resistant, 15 mm": 8.8, "acoustic, 13 mm": 9.4}, NO_FINISH, {"Board": "120 × 250 cm", "Edge": "Tapered"}, "plasterboard"),

@@ -10,7 +10,6 @@ from plomada.catalogue.search_terms import build_vector_sql
 from plomada.core.arithmetic import ZERO, apply_discount
 from plomada.core.database import Base, MoneyColumn, PercentageColumn, PrimaryKey
 from plomada.core.units import Unit
-from plomada.training.models import Course
 
 SEARCH_VECTOR_SQL = " || ".join(
     [
@@ -71,7 +70,6 @@ class Product(Base):
     )
 
     supplier: Mapped[Supplier] = relationship()
-    training: Mapped[Course | None] = relationship()
 
     @property
     def discounted_price(self) -> Decimal:

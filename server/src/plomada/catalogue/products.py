@@ -5,7 +5,8 @@ from sqlalchemy.orm import joinedload, undefer
 
 from plomada.catalogue.models import Product
 from plomada.catalogue.schemas import ProductDetailResponse
-from plomada.core.database import get_one
+from plomada.core.database import db, get_one
+from plomada.training.models import Course, Lesson
 
 
 def get_product_detail(product_id: uuid.UUID) -> ProductDetailResponse:
@@ -13,15 +14,17 @@ def get_product_detail(product_id: uuid.UUID) -> ProductDetailResponse:
     product = get_one(
         select(Product)
         .filter_by(id=product_id)
-        .options(joinedload(Product.supplier), joinedload(Product.training), undefer(Product.specs))
+        .options(joinedload(Product.supplier), undefer(Product.specs))
     )
-    course = product.training
+    published_course = select(Course.id, Course.title).where(
+        Course.id == product.training_id, Course.lessons.any(Lesson.is_published.is_(True))
+    )
     return ProductDetailResponse.model_validate(
         {
             "product": product,
             "is_available": product.is_available,
             "specs": product.specs,
             "supplier_conditions": product.supplier.conditions,
-            "training": course if course and course.is_published else None,
+            "training": db.session.execute(published_course).one_or_none(),
         }
     )

@@ -534,6 +534,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/operator/suppliers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List every supplier by name, in one page. */
+        get: operations["list_all_suppliers"];
+        put?: never;
+        /** Create a supplier. */
+        post: operations["create_supplier"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/operator/suppliers/{supplier_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Replace a supplier's details. Products without their own discount take the new default. */
+        put: operations["update_supplier"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/portal/budgets/{budget_id}": {
         parameters: {
             query?: never;
@@ -594,6 +629,74 @@ export interface paths {
         };
         /** List the budgets and change orders sent for a project, latest first. */
         get: operations["list_portal_budgets"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/product-categories": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the categories, largest first, in one page. */
+        get: operations["list_product_categories"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/product-facets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count the products of each category, supplier and finish. */
+        get: operations["count_product_facets"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/products": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search or browse the products on sale, 30 a page. */
+        get: operations["search_products"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/products/{product_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a product with its specifications, its supplier's conditions and its course. */
+        get: operations["get_product"];
         put?: never;
         post?: never;
         delete?: never;
@@ -751,6 +854,23 @@ export interface paths {
         put?: never;
         /** Reopen a finished or cancelled project. */
         post: operations["reopen_project"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/suppliers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the active suppliers by name, in one page. */
+        get: operations["list_active_suppliers"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1159,6 +1279,15 @@ export interface components {
             } | null;
             /** Message */
             message: string;
+        };
+        /** FacetOptionResponse */
+        FacetOptionResponse: {
+            /** Label */
+            label: string;
+            /** Productcount */
+            productCount: number;
+            /** Value */
+            value: string;
         };
         /** HealthResponse */
         HealthResponse: {
@@ -1603,6 +1732,164 @@ export interface components {
             /** Version */
             version: number;
         };
+        /** ProductCategoryPage */
+        ProductCategoryPage: {
+            /** Items */
+            items: components["schemas"]["ProductCategoryResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** ProductCategoryResponse */
+        ProductCategoryResponse: {
+            /** Imageurl */
+            imageUrl: string | null;
+            /** Name */
+            name: string;
+            /** Productcount */
+            productCount: number;
+        };
+        /** ProductDetailResponse */
+        ProductDetailResponse: {
+            /** Isavailable */
+            isAvailable: boolean;
+            product: components["schemas"]["ProductResponse"];
+            /** Specs */
+            specs: components["schemas"]["ProductSpecResponse"][];
+            /** Supplierconditions */
+            supplierConditions: string;
+            training: components["schemas"]["ProductTrainingResponse"] | null;
+        };
+        /**
+         * ProductFacetsResponse
+         * @description Each list is counted under the other two filters; `product_count`, under all three.
+         */
+        ProductFacetsResponse: {
+            /** Categories */
+            categories: components["schemas"]["FacetOptionResponse"][];
+            /** Finishes */
+            finishes: components["schemas"]["FacetOptionResponse"][];
+            /** Productcount */
+            productCount: number;
+            /** Suppliers */
+            suppliers: components["schemas"]["FacetOptionResponse"][];
+        };
+        /** ProductFilterQuery */
+        ProductFilterQuery: {
+            /**
+             * Category
+             * @default null
+             */
+            category?: string | null;
+            /**
+             * Finish
+             * @default null
+             */
+            finish?: string | null;
+            /**
+             * Supplierid
+             * @default null
+             */
+            supplierId?: string | null;
+            /**
+             * Trainingid
+             * @default null
+             */
+            trainingId?: string | null;
+        };
+        /** ProductResponse */
+        ProductResponse: {
+            /** Category */
+            category: string;
+            /** Discountpct */
+            discountPct: string;
+            /** Discountedprice */
+            discountedPrice: string;
+            /** Finish */
+            finish: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Imageurls */
+            imageUrls: string[];
+            /** Listprice */
+            listPrice: string;
+            /** Name */
+            name: string;
+            /** Sku */
+            sku: string;
+            supplier: components["schemas"]["SupplierNameResponse"];
+            /** Trainingid */
+            trainingId: string | null;
+            unit: components["schemas"]["Unit"];
+        };
+        /** ProductSearchPage */
+        ProductSearchPage: {
+            /** Correctedquery */
+            correctedQuery: string | null;
+            /** Items */
+            items: components["schemas"]["ProductResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** ProductSearchQuery */
+        ProductSearchQuery: {
+            /**
+             * Category
+             * @default null
+             */
+            category?: string | null;
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor?: string | null;
+            /**
+             * Finish
+             * @default null
+             */
+            finish?: string | null;
+            /**
+             * Query
+             * @default
+             */
+            query?: string;
+            /** @default relevance */
+            sort?: components["schemas"]["ProductSort"];
+            /**
+             * Supplierid
+             * @default null
+             */
+            supplierId?: string | null;
+            /**
+             * Trainingid
+             * @default null
+             */
+            trainingId?: string | null;
+        };
+        /**
+         * ProductSort
+         * @enum {string}
+         */
+        ProductSort: "relevance" | "lowest_price" | "highest_price" | "biggest_discount";
+        /** ProductSpecResponse */
+        ProductSpecResponse: {
+            /** Name */
+            name: string;
+            /** Value */
+            value: string;
+        };
+        /** ProductTrainingResponse */
+        ProductTrainingResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+        };
         /** ProfileRequest */
         ProfileRequest: {
             /** Name */
@@ -1773,6 +2060,54 @@ export interface components {
             /** Token */
             token: string;
             user: components["schemas"]["UserResponse"];
+        };
+        /** SupplierNameResponse */
+        SupplierNameResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+        };
+        /** SupplierPage */
+        SupplierPage: {
+            /** Items */
+            items: components["schemas"]["SupplierResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** SupplierRequest */
+        SupplierRequest: {
+            /** Active */
+            active: boolean;
+            /** Conditions */
+            conditions: string;
+            /** Defaultdiscountpct */
+            defaultDiscountPct: string;
+            /** Name */
+            name: string;
+        };
+        /** SupplierResponse */
+        SupplierResponse: {
+            /** Active */
+            active: boolean;
+            /** Conditions */
+            conditions: string;
+            /** Defaultdiscountpct */
+            defaultDiscountPct: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Maxdiscountpct */
+            maxDiscountPct: string | null;
+            /** Name */
+            name: string;
+            /** Productcount */
+            productCount: number;
         };
         /**
          * Unit
@@ -3044,6 +3379,103 @@ export interface operations {
             };
         };
     };
+    list_all_suppliers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SupplierPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_supplier: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SupplierRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SupplierResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_supplier: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                supplier_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SupplierRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SupplierResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_portal_budget: {
         parameters: {
             query?: never;
@@ -3162,6 +3594,137 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["PortalBudgetSummaryPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_product_categories: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductCategoryPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    count_product_facets: {
+        parameters: {
+            query?: {
+                supplierId?: string | null;
+                category?: string | null;
+                finish?: string | null;
+                trainingId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductFacetsResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    search_products: {
+        parameters: {
+            query?: {
+                supplierId?: string | null;
+                category?: string | null;
+                finish?: string | null;
+                trainingId?: string | null;
+                query?: string;
+                sort?: components["schemas"]["ProductSort"];
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductSearchPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_product: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                product_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductDetailResponse"];
                 };
             };
             /** @description Unprocessable Content */
@@ -3516,6 +4079,35 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ProjectResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_active_suppliers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SupplierPage"];
                 };
             };
             /** @description Unprocessable Content */

@@ -11,11 +11,28 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "search_words",
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
+    )
+    op.create_index(
+        op.f("ix_search_words_word"),
+        "search_words",
+        ["word"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={"word": "gist_trgm_ops"},
+    )
+    op.create_table(
         "suppliers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("conditions", sa.Text(), nullable=False),
+        sa.Column("default_discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "default_discount_pct BETWEEN 0 AND 100", name=op.f("ck_suppliers_default_discount_pct")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_suppliers")),
         sa.UniqueConstraint("name", name=op.f("uq_suppliers_name")),
     )
@@ -108,42 +125,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_attached"),
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
-    op.create_table(
-        "products",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("supplier_id", sa.Uuid(), nullable=False),
-        sa.Column("sku", sa.Text(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("category", sa.Text(), nullable=False),
-        sa.Column("finish", sa.Text(), nullable=True),
-        sa.Column(
-            "unit",
-            sa.Enum(
-                "ud",
-                "m2",
-                "ml",
-                "kg",
-                "h",
-                "m3",
-                "l",
-                "t",
-                "pa",
-                name="unit",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("list_price", sa.Numeric(precision=14, scale=2), nullable=False),
-        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
-        sa.Column("image_urls", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("active", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["supplier_id"], ["suppliers.id"], name=op.f("fk_products_supplier_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
-        sa.UniqueConstraint("supplier_id", "sku", name=op.f("uq_products_supplier_id_sku")),
-    )
     op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -262,6 +243,71 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
     )
     op.create_index(op.f("ix_lessons_course_id"), "lessons", ["course_id"], unique=False)
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("finish", sa.Text(), nullable=True),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "ud",
+                "m2",
+                "ml",
+                "kg",
+                "h",
+                "m3",
+                "l",
+                "t",
+                "pa",
+                name="unit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("list_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("has_own_discount", sa.Boolean(), nullable=False),
+        sa.Column("image_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("specs", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("training_id", sa.Uuid(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(lower(normalize(name || ' ' || sku, NFKD)), '[\\u0300-\\u036f]', '', 'g'), '\\u00d7', 'x', 'g'), '([0-9]+)', ' \\1 ', 'g'), '[^a-z0-9]+', ' ', 'g'), '([0-9]) x (?=[0-9])', '\\1x', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(regexp_replace(regexp_replace(lower(normalize(category || ' ' || coalesce(finish, ''), NFKD)), '[\\u0300-\\u036f]', '', 'g'), '\\u00d7', 'x', 'g'), '([0-9]+)', ' \\1 ', 'g'), '[^a-z0-9]+', ' ', 'g'), '([0-9]) x (?=[0-9])', '\\1x', 'g')), 'C')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint("discount_pct BETWEEN 0 AND 100", name=op.f("ck_products_discount_pct")),
+        sa.CheckConstraint("list_price >= 0", name=op.f("ck_products_list_price")),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_products_supplier_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["training_id"],
+            ["courses.id"],
+            name=op.f("fk_products_training_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("supplier_id", "sku", name=op.f("uq_products_supplier_id_sku")),
+    )
+    op.create_index(op.f("ix_products_category_id"), "products", ["category", "id"], unique=False)
+    op.create_index(
+        op.f("ix_products_search_vector"),
+        "products",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_products_training_id"), "products", ["training_id"], unique=False)
     op.create_table(
         "lesson_images",
         sa.Column("lesson_id", sa.Uuid(), nullable=False),
@@ -680,6 +726,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_lesson_progress_lesson_id"), table_name="lesson_progress")
     op.drop_table("lesson_progress")
     op.drop_table("lesson_images")
+    op.drop_index(op.f("ix_products_training_id"), table_name="products")
+    op.drop_index(op.f("ix_products_search_vector"), table_name="products", postgresql_using="gin")
+    op.drop_index(op.f("ix_products_category_id"), table_name="products")
+    op.drop_table("products")
     op.drop_index(op.f("ix_lessons_course_id"), table_name="lessons")
     op.drop_table("lessons")
     op.drop_index(op.f("ix_clients_user_id"), table_name="clients")
@@ -693,7 +743,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_uploads_requested_at"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
-    op.drop_table("products")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_index(
         op.f("ix_media_created_at"), table_name="media", postgresql_where=sa.text("NOT is_attached")
@@ -703,3 +752,10 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("unpublished_tasks")
     op.drop_table("suppliers")
+    op.drop_index(
+        op.f("ix_search_words_word"),
+        table_name="search_words",
+        postgresql_using="gist",
+        postgresql_ops={"word": "gist_trgm_ops"},
+    )
+    op.drop_table("search_words")
