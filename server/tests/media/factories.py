@@ -68,3 +68,7 @@ def upload_file(api, content, content_type="image/jpeg", purpose="report"):
     upload_id = str(uuid.uuid4())
     put_file(api, request_target(api, content, content_type, purpose, id=upload_id).json, content)
     return api.post(f"/uploads/{upload_id}/complete")
+
+
+def list_stored_files(settings):
+    return sorted(path for path in settings.storage_directory.rglob("*") if path.is_file())

@@ -538,6 +538,27 @@ def upgrade() -> None:
         op.f("ix_project_members_user_id"), "project_members", ["user_id"], unique=False
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("percent_complete", sa.Integer(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "percent_complete BETWEEN 0 AND 100", name=op.f("ck_reports_percent_complete_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_reports_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_project_id_published_at"),
+        "reports",
+        ["project_id", "published_at"],
+        unique=False,
+    )
+    op.create_table(
         "budget_lines",
         sa.Column("budget_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -598,6 +619,25 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contracts")),
         sa.UniqueConstraint("project_id", name=op.f("uq_contracts_project_id")),
+    )
+    op.create_table(
+        "report_media",
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_report_media_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_media_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("media_id", name=op.f("pk_report_media")),
+        sa.UniqueConstraint(
+            "report_id", "position", name=op.f("uq_report_media_report_id_position")
+        ),
     )
     op.create_table(
         "milestones",
@@ -709,8 +749,11 @@ def downgrade() -> None:
     op.drop_table("money_entries")
     op.drop_index(op.f("ix_milestones_contract_id"), table_name="milestones")
     op.drop_table("milestones")
+    op.drop_table("report_media")
     op.drop_table("contracts")
     op.drop_table("budget_lines")
+    op.drop_index(op.f("ix_reports_project_id_published_at"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
     op.drop_table("project_members")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
