@@ -1,11 +1,8 @@
 import pytest
-from sqlalchemy import select
 
 from plomada.budgets.models import BudgetState
-from plomada.core.database import db
-from plomada.notifications.models import Notification
 from plomada.projects.models import ProjectStatus
-from tests.budgets.factories import create_budget
+from tests.budgets.factories import create_budget, list_notification_titles
 from tests.support.api import send_concurrently
 
 
@@ -13,10 +10,6 @@ from tests.support.api import send_concurrently
 def budget(project):
     project.status = ProjectStatus.QUOTED
     return create_budget(project, BudgetState.SENT)
-
-
-def list_notification_titles(user):
-    return db.session.scalars(select(Notification.title).filter_by(user_id=user.id)).all()
 
 
 def test_approval_starts_the_project(member, project, budget):
