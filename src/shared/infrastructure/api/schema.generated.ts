@@ -223,6 +223,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/budgets/{budget_id}/pdfs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Return the stored PDF of a sent budget, or start rendering one. A draft renders afresh. */
+        post: operations["request_budget_pdf"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/budgets/{budget_id}/pdfs/{pdf_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read the state of a rendering. Poll this while it is `pending`. */
+        get: operations["get_budget_pdf"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/budgets/{budget_id}/record-approval": {
         parameters: {
             query?: never;
@@ -301,7 +335,8 @@ export interface paths {
         };
         /** Read the caller's company profile. */
         get: operations["get_company"];
-        put?: never;
+        /** Replace the caller's company profile. Budgets already sent keep their details. */
+        put: operations["update_company"];
         post?: never;
         delete?: never;
         options?: never;
@@ -321,6 +356,42 @@ export interface paths {
         put?: never;
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/estimates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the company's estimates with their lines, newest first. */
+        get: operations["list_estimates"];
+        put?: never;
+        /** Create an estimate. Repeating `id` returns the stored one. */
+        post: operations["create_estimate"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/estimates/{estimate_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Replace an estimate's name and lines. */
+        put: operations["update_estimate"];
+        post?: never;
+        /** Delete an estimate. Repeating the request succeeds. */
+        delete: operations["delete_estimate"];
         options?: never;
         head?: never;
         patch?: never;
@@ -1050,6 +1121,36 @@ export interface components {
             /** Vatpct */
             vatPct: string;
         };
+        /** BudgetPdfRequest */
+        BudgetPdfRequest: {
+            /**
+             * Haslineprices
+             * @default true
+             */
+            hasLinePrices?: boolean;
+            language: components["schemas"]["Language"];
+        };
+        /**
+         * BudgetPdfResponse
+         * @description `url` is a short-lived signed URL, and null until `state` is `ready`.
+         */
+        BudgetPdfResponse: {
+            /** Filename */
+            fileName: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            state: components["schemas"]["BudgetPdfState"];
+            /** Url */
+            url: string | null;
+        };
+        /**
+         * BudgetPdfState
+         * @enum {string}
+         */
+        BudgetPdfState: "pending" | "ready" | "failed";
         /** BudgetResponse */
         BudgetResponse: {
             approvalChannel: components["schemas"]["ApprovalChannel"] | null;
@@ -1228,6 +1329,27 @@ export interface components {
             /** Userid */
             userId: string | null;
         };
+        /** CompanyRequest */
+        CompanyRequest: {
+            /** Address */
+            address: string | null;
+            /** Defaultvatpct */
+            defaultVatPct: string;
+            /** Iban */
+            iban: string | null;
+            /** Logoid */
+            logoId: string | null;
+            /** Name */
+            name: string;
+            /** Phone */
+            phone: string | null;
+            /** Taxid */
+            taxId: string | null;
+            /** Terms */
+            terms: string;
+            /** Timezone */
+            timeZone: string;
+        };
         /** CompanyResponse */
         CompanyResponse: {
             /** Address */
@@ -1241,6 +1363,7 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            logo: components["schemas"]["MediaResponse"] | null;
             /** Name */
             name: string;
             /** Phone */
@@ -1314,6 +1437,98 @@ export interface components {
             } | null;
             /** Message */
             message: string;
+        };
+        /**
+         * EstimateLineRequest
+         * @description A line has either `qty_per_m2` or `fixed_qty`.
+         */
+        EstimateLineRequest: {
+            /**
+             * Chapter
+             * @default null
+             */
+            chapter?: string | null;
+            /** Description */
+            description: string;
+            /**
+             * Fixedqty
+             * @default null
+             */
+            fixedQty?: string | null;
+            /**
+             * Productid
+             * @default null
+             */
+            productId?: string | null;
+            /**
+             * Qtyperm2
+             * @default null
+             */
+            qtyPerM2?: string | null;
+            /** @default m2 */
+            unit?: components["schemas"]["Unit"];
+            /**
+             * Unitcost
+             * @default null
+             */
+            unitCost?: string | null;
+            /** Unitprice */
+            unitPrice: string;
+        };
+        /** EstimateLineResponse */
+        EstimateLineResponse: {
+            /** Chapter */
+            chapter: string | null;
+            /** Description */
+            description: string;
+            /** Fixedqty */
+            fixedQty: string | null;
+            /** Imageurl */
+            imageUrl: string | null;
+            /** Productid */
+            productId: string | null;
+            /** Qtyperm2 */
+            qtyPerM2: string | null;
+            /** Suppliername */
+            supplierName: string | null;
+            unit: components["schemas"]["Unit"];
+            /** Unitcost */
+            unitCost: string | null;
+            /** Unitprice */
+            unitPrice: string;
+        };
+        /** EstimatePage */
+        EstimatePage: {
+            /** Items */
+            items: components["schemas"]["EstimateResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** EstimateRequest */
+        EstimateRequest: {
+            /** Lines */
+            lines: components["schemas"]["EstimateLineRequest"][];
+            /** Name */
+            name: string;
+        };
+        /** EstimateResponse */
+        EstimateResponse: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Isexample */
+            isExample: boolean;
+            /** Lines */
+            lines: components["schemas"]["EstimateLineResponse"][];
+            /** Name */
+            name: string;
         };
         /** FacetOptionResponse */
         FacetOptionResponse: {
@@ -1558,6 +1773,18 @@ export interface components {
             name: string;
             /** Phone */
             phone: string;
+        };
+        /** NewEstimateRequest */
+        NewEstimateRequest: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id?: string;
+            /** Lines */
+            lines: components["schemas"]["EstimateLineRequest"][];
+            /** Name */
+            name: string;
         };
         /** NewLessonRequest */
         NewLessonRequest: {
@@ -2715,6 +2942,73 @@ export interface operations {
             };
         };
     };
+    request_budget_pdf: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BudgetPdfRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BudgetPdfResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_budget_pdf: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                budget_id: string;
+                pdf_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BudgetPdfResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     record_budget_approval: {
         parameters: {
             query?: never;
@@ -2914,6 +3208,39 @@ export interface operations {
             };
         };
     };
+    update_company: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CompanyRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompanyResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_courses: {
         parameters: {
             query?: {
@@ -2934,6 +3261,135 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["CoursePage"];
                 };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_estimates: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EstimatePage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_estimate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewEstimateRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EstimateResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_estimate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                estimate_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EstimateRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EstimateResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_estimate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                estimate_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Unprocessable Content */
             422: {

@@ -226,6 +226,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_clients_user_id"), "clients", ["user_id"], unique=False)
     op.create_table(
+        "estimates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("is_example", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_estimates_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_estimates")),
+    )
+    op.create_index(
+        op.f("ix_estimates_company_id_created_at"),
+        "estimates",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "lessons",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
@@ -308,6 +329,50 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(op.f("ix_products_training_id"), "products", ["training_id"], unique=False)
+    op.create_table(
+        "estimate_lines",
+        sa.Column("estimate_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("chapter", sa.Text(), nullable=True),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "ud",
+                "m2",
+                "ml",
+                "kg",
+                "h",
+                "m3",
+                "l",
+                "t",
+                "pa",
+                name="unit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("qty_per_m2", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("fixed_qty", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("unit_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.CheckConstraint(
+            "(qty_per_m2 IS NULL) <> (fixed_qty IS NULL)",
+            name=op.f("ck_estimate_lines_one_quantity"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["estimate_id"],
+            ["estimates.id"],
+            name=op.f("fk_estimate_lines_estimate_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_estimate_lines_product_id")
+        ),
+        sa.PrimaryKeyConstraint("estimate_id", "position", name=op.f("pk_estimate_lines")),
+    )
     op.create_table(
         "lesson_images",
         sa.Column("lesson_id", sa.Uuid(), nullable=False),
@@ -603,6 +668,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("budget_id", "position", name=op.f("pk_budget_lines")),
     )
     op.create_table(
+        "budget_pdfs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("budget_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("has_line_prices", sa.Boolean(), nullable=False),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "ready", "failed", name="budgetpdfstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["budget_id"],
+            ["budgets.id"],
+            name=op.f("fk_budget_pdfs_budget_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_budget_pdfs_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_budget_pdfs")),
+    )
+    op.create_index(op.f("ix_budget_pdfs_budget_id"), "budget_pdfs", ["budget_id"], unique=False)
+    op.create_index(
+        op.f("ix_budget_pdfs_budget_id_language_has_line_prices"),
+        "budget_pdfs",
+        ["budget_id", "language", "has_line_prices"],
+        unique=True,
+        postgresql_where=sa.text("NOT is_draft AND state <> 'failed'"),
+    )
+    op.create_index(op.f("ix_budget_pdfs_owner_id"), "budget_pdfs", ["owner_id"], unique=False)
+    op.create_table(
         "contracts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -751,6 +857,14 @@ def downgrade() -> None:
     op.drop_table("milestones")
     op.drop_table("report_media")
     op.drop_table("contracts")
+    op.drop_index(op.f("ix_budget_pdfs_owner_id"), table_name="budget_pdfs")
+    op.drop_index(
+        op.f("ix_budget_pdfs_budget_id_language_has_line_prices"),
+        table_name="budget_pdfs",
+        postgresql_where=sa.text("NOT is_draft AND state <> 'failed'"),
+    )
+    op.drop_index(op.f("ix_budget_pdfs_budget_id"), table_name="budget_pdfs")
+    op.drop_table("budget_pdfs")
     op.drop_table("budget_lines")
     op.drop_index(op.f("ix_reports_project_id_published_at"), table_name="reports")
     op.drop_table("reports")
@@ -769,12 +883,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_lesson_progress_lesson_id"), table_name="lesson_progress")
     op.drop_table("lesson_progress")
     op.drop_table("lesson_images")
+    op.drop_table("estimate_lines")
     op.drop_index(op.f("ix_products_training_id"), table_name="products")
     op.drop_index(op.f("ix_products_search_vector"), table_name="products", postgresql_using="gin")
     op.drop_index(op.f("ix_products_category_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(op.f("ix_lessons_course_id"), table_name="lessons")
     op.drop_table("lessons")
+    op.drop_index(op.f("ix_estimates_company_id_created_at"), table_name="estimates")
+    op.drop_table("estimates")
     op.drop_index(op.f("ix_clients_user_id"), table_name="clients")
     op.drop_index(op.f("ix_clients_company_id_created_at"), table_name="clients")
     op.drop_table("clients")

@@ -1,0 +1,56 @@
+import uuid
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from plomada.catalogue.models import Product
+from plomada.core.database import Base, CreationTime, MoneyColumn, PrimaryKey, QuantityColumn
+from plomada.core.units import Unit
+
+
+class Estimate(Base):
+    """A template of budget lines. The app scales it to an area, so that it works offline."""
+
+    __tablename__ = "estimates"
+    __table_args__ = (Index(None, "company_id", "created_at"),)
+
+    id: Mapped[PrimaryKey]
+    company_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("companies.id", ondelete="CASCADE"))
+    name: Mapped[str]
+    # True for a starter estimate until its first update.
+    is_example: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreationTime]
+
+    lines: Mapped[list["EstimateLine"]] = relationship(
+        order_by="EstimateLine.position", cascade="all, delete-orphan", passive_deletes=True
+    )
+
+
+class EstimateLine(Base):
+    __tablename__ = "estimate_lines"
+    __table_args__ = (
+        CheckConstraint("(qty_per_m2 IS NULL) <> (fixed_qty IS NULL)", name="one_quantity"),
+    )
+
+    estimate_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("estimates.id", ondelete="CASCADE"), primary_key=True
+    )
+    position: Mapped[int] = mapped_column(primary_key=True)
+    chapter: Mapped[str | None]
+    product_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey(Product.id))
+    description: Mapped[str]
+    unit: Mapped[Unit]
+    qty_per_m2: Mapped[QuantityColumn | None]
+    fixed_qty: Mapped[QuantityColumn | None]
+    unit_price: Mapped[MoneyColumn]
+    unit_cost: Mapped[MoneyColumn | None]
+
+    product: Mapped[Product | None] = relationship()
+
+    @property
+    def supplier_name(self) -> str | None:
+        return self.product.supplier.name if self.product else None
+
+    @property
+    def image_url(self) -> str | None:
+        return next(iter(self.product.image_urls), None) if self.product else None
