@@ -54,10 +54,11 @@ tr { break-inside: avoid; }
 }
 
 .letterhead { margin-bottom: 7mm; }
-.letterhead img { display: block; max-width: 55mm; max-height: 18mm; margin-bottom: 3mm; }
+.letterhead img { float: left; max-width: 40mm; max-height: 20mm; margin-right: 5mm; }
+.company { display: flow-root; }
 .letterhead h2 { font-size: 13pt; line-height: 1.25; margin-bottom: 1mm; }
-.heading { width: 80mm; text-align: right; }
-.heading h1 { font-size: 23pt; line-height: 1.1; letter-spacing: -0.02em; color: #2563eb; }
+.heading { width: 70mm; text-align: right; }
+.heading h1 { font-size: 21pt; line-height: 1.1; letter-spacing: -0.02em; color: #2563eb; }
 .reference { margin: 2mm 0 1mm; font-size: 10.5pt; font-weight: 600; }
 
 .draft {
@@ -68,15 +69,15 @@ tr { break-inside: avoid; }
   color: #b45309;
 }
 
-.summary { margin-bottom: 6mm; border-radius: 3.5mm; background: #f1f5f9; }
-.summary td { padding: 5mm 0 5mm 5mm; }
+.summary { margin-bottom: 5mm; border-radius: 3.5mm; background: #f1f5f9; }
+.summary td { padding: 4.5mm 0 4.5mm 5mm; }
 .summary b { display: block; margin-top: 1mm; font-size: 10.5pt; line-height: 1.3; }
 .summary .amount { width: 58mm; padding-right: 5mm; text-align: right; }
 .summary .amount b { font-size: 17pt; letter-spacing: -0.02em; }
 
 h3 { margin-bottom: 1mm; font-size: 11pt; break-after: avoid; }
 
-.lines { margin-bottom: 7mm; font-feature-settings: 'tnum'; }
+.lines { margin-bottom: 5mm; font-feature-settings: 'tnum'; }
 .lines thead th { padding: 2mm 0 2mm 2mm; border-bottom: 0.9pt solid #0f172a; text-align: right; }
 .lines td { padding: 1.7mm 0 1.7mm 2mm; border-bottom: 0.5pt solid #e2e8f0; text-align: right; }
 .lines .description, .lines thead .description {
@@ -86,24 +87,23 @@ h3 { margin-bottom: 1mm; font-size: 11pt; break-after: avoid; }
   font-feature-settings: normal;
 }
 .lines .qty { width: 23mm; }
-.lines .price { width: 24mm; }
+.lines .price { width: 27mm; }
 .lines .rate { width: 14mm; }
 .lines .net { width: 28mm; }
 .lines .chapter { break-after: avoid; }
 .lines .chapter td { padding-top: 4.5mm; font-size: 9.5pt; font-weight: 600; color: #1d4ed8; }
 
 .closing { break-inside: avoid; }
-.totals { width: 100mm; margin-left: auto; }
+.totals { width: 108mm; margin-left: auto; }
 .totals td { padding: 1.1mm 4mm; }
-.totals .figure { width: 44mm; padding-left: 0; text-align: right; }
-.totals .last-part td { padding-bottom: 3mm; }
-.totals .total td { padding: 3mm 4mm; background: #2563eb; color: #fff; font-size: 12pt; font-weight: 600; }
-.totals .total .label { border-radius: 3mm 0 0 3mm; }
-.totals .total .figure { padding-left: 0; border-radius: 0 3mm 3mm 0; }
+.totals .figure { width: 45mm; padding-left: 0; text-align: right; }
+.total { margin-top: 2mm; border-radius: 3mm; background: #2563eb; color: #fff; }
+.total td { padding: 2.6mm 4mm; font-size: 12pt; font-weight: 600; }
 
-.terms { margin-top: 8mm; }
+.terms { margin-top: 6mm; }
 
-.acceptance { margin-top: 8mm; break-inside: avoid; }
-.signatures { margin-top: 15mm; }
+/* The signatures never stand alone on a page. */
+.acceptance { margin-top: 5mm; break-before: avoid; break-inside: avoid; }
+.signatures { margin-top: 14mm; }
 .signatures .gap { width: 14mm; }
-.signature { padding-top: 1.5mm; border-top: 0.5pt solid #5b6b82; }
+.signature { padding-top: 1.5mm; border-top: 0.75pt solid #5b6b82; }

@@ -12,9 +12,11 @@
     <tr>
       <td>
         {% if document.logo_uri %}<img src="{{ document.logo_uri }}" alt="">{% endif %}
-        <h2>{{ letterhead.company_name }}</h2>
-        {% if letterhead.tax_id %}<p class="muted">{{ _('Tax ID %(tax_id)s', tax_id=letterhead.tax_id) }}</p>{% endif %}
-        {% for detail in [letterhead.address, letterhead.phone] if detail %}<p class="muted">{{ detail }}</p>{% endfor %}
+        <div class="company">
+          <h2>{{ letterhead.company_name }}</h2>
+          {% if letterhead.tax_id %}<p class="muted">{{ _('Tax ID %(tax_id)s', tax_id=letterhead.tax_id) }}</p>{% endif %}
+          {% for detail in [letterhead.address, letterhead.phone] if detail %}<p class="muted">{{ detail }}</p>{% endfor %}
+        </div>
       </td>
       <td class="heading">
         <h1>{{ document.heading }}</h1>
@@ -89,13 +91,15 @@
         <td class="figure">{{ format_money(document.subtotal) }}</td>
       </tr>
       {% for rate in document.vat_rates %}
-      <tr class="{{ 'last-part' if loop.last }}">
+      <tr>
         <td class="muted">{{ _('VAT %(rate)s on %(base)s', rate=format_percentage(rate.vat_pct), base=format_money(rate.base)) }}</td>
         <td class="figure">{{ format_money(rate.vat) }}</td>
       </tr>
       {% endfor %}
-      <tr class="total">
-        <td class="label">{{ _('Total') }}</td>
+    </table>
+    <table class="totals total">
+      <tr>
+        <td>{{ _('Total') }}</td>
         <td class="figure">{{ format_money(document.total) }}</td>
       </tr>
     </table>
