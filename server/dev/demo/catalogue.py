@@ -11,7 +11,7 @@ from dev.demo.product_images import list_image_paths
 from dev.settings import DevSettings
 from plomada.catalogue.bulk_insert import insert_records
 from plomada.catalogue.models import Product, Supplier
-from plomada.catalogue.spelling import index_search_words
+from plomada.catalogue.search_index import refresh_search_index
 from plomada.core.database import db, get_one
 from plomada.training.models import Course
 
@@ -73,7 +73,7 @@ def create_catalogue(product_count: int) -> None:
         for index, product in enumerate(islice(generate_products(), product_count))
     )
     insert_records(Product.__tablename__, records)
-    index_search_words(true())
+    refresh_search_index(true())
 
 
 def get_demo_product(name_prefix: str) -> Product:

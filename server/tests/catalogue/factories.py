@@ -2,7 +2,7 @@ import uuid
 from decimal import Decimal
 
 from plomada.catalogue.models import Product, Supplier
-from plomada.catalogue.spelling import index_search_words
+from plomada.catalogue.search_index import index_search_words
 from plomada.core.units import Unit
 from tests.support.factories import save_record
 

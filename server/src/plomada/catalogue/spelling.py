@@ -4,10 +4,9 @@ import difflib
 import uuid
 from dataclasses import dataclass, field
 
-from sqlalchemy import ColumnElement, func, or_, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import or_, select
 
-from plomada.catalogue.models import Product, SearchWord, Supplier
+from plomada.catalogue.models import SearchWord, Supplier
 from plomada.catalogue.search_terms import STOP_WORDS, list_word_forms, split_terms
 from plomada.core.database import db
 
@@ -21,16 +20,6 @@ class Interpretation:
     terms: list[str]
     supplier_ids: set[uuid.UUID] = field(default_factory=set)
     corrected_query: str | None = None
-
-
-def index_search_words(product_filter: ColumnElement[bool]) -> None:
-    """Add the words of the products that match `product_filter` to the spelling dictionary."""
-    word = func.unnest(func.tsvector_to_array(Product.search_vector)).label("word")
-    words = select(word).where(product_filter).distinct().subquery()
-    alphabetic_words = select(words).where(words.c.word.regexp_match("^[a-z]{2,}$"))
-    db.session.execute(
-        insert(SearchWord).from_select(["word"], alphabetic_words).on_conflict_do_nothing()
-    )
 
 
 def _correct_word(term: str) -> str:

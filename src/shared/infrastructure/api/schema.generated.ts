@@ -569,6 +569,93 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/operator/imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the imports whose file arrived, newest first. */
+        get: operations["list_imports"];
+        put?: never;
+        /** Create an import, and get the URL and headers with which to PUT its file. */
+        post: operations["create_import"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/operator/imports/{import_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an import's state and progress, with its preview or result. */
+        get: operations["get_import"];
+        put?: never;
+        post?: never;
+        /** Delete an import that is neither running nor applied. */
+        delete: operations["discard_import"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/operator/imports/{import_id}/analyze": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Read the file with these options and build a preview. No product changes. */
+        post: operations["analyze_import"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/operator/imports/{import_id}/confirm": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Apply the preview of `revision` to the catalogue. */
+        post: operations["confirm_import"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/operator/imports/{import_id}/issues": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the refused rows, or the skipped section headings, in line order. */
+        get: operations["list_import_issues"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/operator/lessons/{lesson_id}": {
         parameters: {
             query?: never;
@@ -1289,6 +1376,43 @@ export interface components {
             /** Version */
             version: number;
         };
+        /** CatalogueImportPage */
+        CatalogueImportPage: {
+            /** Items */
+            items: components["schemas"]["CatalogueImportResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** CatalogueImportResponse */
+        CatalogueImportResponse: {
+            /** Appliedat */
+            appliedAt: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Failuremessage */
+            failureMessage: string | null;
+            /** Filename */
+            fileName: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            inspection: components["schemas"]["ImportInspectionResponse"] | null;
+            options: components["schemas"]["ImportOptionsResponse"];
+            /**
+             * Progresspct
+             * @default 0
+             */
+            progressPct: number;
+            /** Revision */
+            revision: number;
+            state: components["schemas"]["ImportState"];
+            summary: components["schemas"]["ImportSummaryResponse"] | null;
+        };
         /** ClientPage */
         ClientPage: {
             /** Items */
@@ -1412,6 +1536,16 @@ export interface components {
             /** Title */
             title: string;
         };
+        /**
+         * DecimalMark
+         * @enum {string}
+         */
+        DecimalMark: "comma" | "point";
+        /**
+         * DiscountScale
+         * @enum {string}
+         */
+        DiscountScale: "percent" | "fraction";
         /** EmailChangeRequest */
         EmailChangeRequest: {
             /** Email */
@@ -1546,6 +1680,177 @@ export interface components {
              * @constant
              */
             status: "ok";
+        };
+        /** ImportColumnResponse */
+        ImportColumnResponse: {
+            /** Examples */
+            examples: string[];
+            field: components["schemas"]["ImportField"] | null;
+            /** Heading */
+            heading: string;
+        };
+        /** ImportConfirmationRequest */
+        ImportConfirmationRequest: {
+            /** Revision */
+            revision: number;
+        };
+        /**
+         * ImportField
+         * @enum {string}
+         */
+        ImportField: "supplier" | "sku" | "name" | "category" | "unit" | "list_price" | "discount_pct" | "finish" | "image_urls" | "specs" | "training";
+        /**
+         * ImportInspectionResponse
+         * @description A doubt holds values from the file that can be read in two ways.
+         */
+        ImportInspectionResponse: {
+            /** Columns */
+            columns: components["schemas"]["ImportColumnResponse"][];
+            /** Contestedfields */
+            contestedFields: components["schemas"]["ImportField"][];
+            /** Decimalmarkdoubt */
+            decimalMarkDoubt: string | null;
+            /** Discountscaledoubt */
+            discountScaleDoubt: string | null;
+            /** Missingfields */
+            missingFields: components["schemas"]["ImportField"][];
+            /** Rowcount */
+            rowCount: number;
+        };
+        /** ImportIssuePage */
+        ImportIssuePage: {
+            /** Items */
+            items: components["schemas"]["ImportIssueResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** ImportIssueQuery */
+        ImportIssueQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor?: string | null;
+            /**
+             * Isheading
+             * @default false
+             */
+            isHeading?: boolean;
+        };
+        /** ImportIssueResponse */
+        ImportIssueResponse: {
+            /** Issue */
+            issue: string;
+            /** Line */
+            line: number;
+            /** Sku */
+            sku: string | null;
+        };
+        /**
+         * ImportOptions
+         * @description `column_fields` has the field of each column in order. What is None is read from the file.
+         */
+        ImportOptions: {
+            /**
+             * Columnfields
+             * @default null
+             */
+            columnFields?: (components["schemas"]["ImportField"] | null)[] | null;
+            /** @default null */
+            decimalMark?: components["schemas"]["DecimalMark"] | null;
+            /**
+             * Defaultcategory
+             * @default null
+             */
+            defaultCategory?: string | null;
+            /**
+             * Defaultsupplier
+             * @default null
+             */
+            defaultSupplier?: string | null;
+            /** @default null */
+            defaultUnit?: components["schemas"]["Unit"] | null;
+            /** @default null */
+            discountScale?: components["schemas"]["DiscountScale"] | null;
+            /**
+             * Isfulllist
+             * @default false
+             */
+            isFullList?: boolean;
+        };
+        /** ImportOptionsResponse */
+        ImportOptionsResponse: {
+            decimalMark: components["schemas"]["DecimalMark"] | null;
+            /** Defaultcategory */
+            defaultCategory: string | null;
+            /** Defaultsupplier */
+            defaultSupplier: string | null;
+            defaultUnit: components["schemas"]["Unit"] | null;
+            discountScale: components["schemas"]["DiscountScale"] | null;
+            /** Isfulllist */
+            isFullList: boolean;
+        };
+        /**
+         * ImportState
+         * @enum {string}
+         */
+        ImportState: "uploading" | "analyzing" | "needs_input" | "ready" | "applying" | "applied" | "failed";
+        /** ImportSummaryResponse */
+        ImportSummaryResponse: {
+            /** Addedcount */
+            addedCount: number;
+            /** Changedcount */
+            changedCount: number;
+            /** Deactivatedcount */
+            deactivatedCount: number;
+            /** Errorcount */
+            errorCount: number;
+            /** Examples */
+            examples: components["schemas"]["ImportedProductResponse"][];
+            /** Headingcount */
+            headingCount: number;
+            /** Newsuppliers */
+            newSuppliers: string[];
+            /** Pricemovecount */
+            priceMoveCount: number;
+            /** Pricemoves */
+            priceMoves: components["schemas"]["ImportedProductResponse"][];
+            /** Unchangedcount */
+            unchangedCount: number;
+        };
+        /** ImportUploadResponse */
+        ImportUploadResponse: {
+            /** Headers */
+            headers: {
+                [key: string]: string;
+            };
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Url */
+            url: string;
+        };
+        /** ImportedProductResponse */
+        ImportedProductResponse: {
+            /** Discountpct */
+            discountPct: string;
+            /** Line */
+            line: number;
+            /** Listprice */
+            listPrice: string;
+            /** Name */
+            name: string;
+            /** Previousprice */
+            previousPrice: string | null;
+            /** Price */
+            price: string;
+            /** Sku */
+            sku: string;
+            /** Suppliername */
+            supplierName: string;
+            unit: components["schemas"]["Unit"];
         };
         /** InviteCodeRequest */
         InviteCodeRequest: {
@@ -1785,6 +2090,13 @@ export interface components {
             lines: components["schemas"]["EstimateLineRequest"][];
             /** Name */
             name: string;
+        };
+        /** NewImportRequest */
+        NewImportRequest: {
+            /** Filename */
+            fileName: string;
+            /** Size */
+            size: number;
         };
         /** NewLessonRequest */
         NewLessonRequest: {
@@ -3774,6 +4086,235 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["LessonResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_imports: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CatalogueImportPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_import: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewImportRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportUploadResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_import: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                import_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CatalogueImportResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    discard_import: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                import_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    analyze_import: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                import_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ImportOptions"];
+            };
+        };
+        responses: {
+            /** @description Accepted */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CatalogueImportResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    confirm_import: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                import_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ImportConfirmationRequest"];
+            };
+        };
+        responses: {
+            /** @description Accepted */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CatalogueImportResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_import_issues: {
+        parameters: {
+            query?: {
+                isHeading?: boolean;
+                cursor?: string | null;
+            };
+            header?: never;
+            path: {
+                import_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportIssuePage"];
                 };
             };
             /** @description Unprocessable Content */

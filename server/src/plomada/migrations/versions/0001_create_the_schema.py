@@ -11,6 +11,40 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "catalogue_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "uploading",
+                "analyzing",
+                "needs_input",
+                "ready",
+                "applying",
+                "applied",
+                "failed",
+                name="importstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("inspection", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("failure_message", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalogue_imports")),
+    )
+    op.create_table(
         "search_words",
         sa.Column("word", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
@@ -66,6 +100,49 @@ def upgrade() -> None:
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "catalogue_import_rows",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("line", sa.Integer(), nullable=False),
+        sa.Column("issue", sa.Text(), nullable=True),
+        sa.Column("is_heading", sa.Boolean(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_name", sa.Text(), nullable=True),
+        sa.Column("sku", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.Column("finish", sa.Text(), nullable=True),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "ud",
+                "m2",
+                "ml",
+                "kg",
+                "h",
+                "m3",
+                "l",
+                "t",
+                "pa",
+                name="unit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("list_price", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("image_urls", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("specs", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("training_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["catalogue_imports.id"],
+            name=op.f("fk_catalogue_import_rows_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "line", name=op.f("pk_catalogue_import_rows")),
     )
     op.create_table(
         "email_codes",
@@ -909,6 +986,7 @@ def downgrade() -> None:
     )
     op.drop_table("media")
     op.drop_table("email_codes")
+    op.drop_table("catalogue_import_rows")
     op.drop_table("users")
     op.drop_table("unpublished_tasks")
     op.drop_table("suppliers")
@@ -919,3 +997,4 @@ def downgrade() -> None:
         postgresql_ops={"word": "gist_trgm_ops"},
     )
     op.drop_table("search_words")
+    op.drop_table("catalogue_imports")
