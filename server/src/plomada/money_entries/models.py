@@ -5,10 +5,13 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from plomada.companies.models import Company
 from plomada.contracts.models import Milestone
 from plomada.core.arithmetic import ZERO
 from plomada.core.database import Base, CreationTime, MoneyColumn, PrimaryKey
+from plomada.core.localization import Language
 from plomada.media.models import Media
+from plomada.projects.models import Project
 
 
 class EntryKind(StrEnum):
@@ -48,4 +51,33 @@ class MoneyEntry(Base):
     )
     created_at: Mapped[CreationTime]
 
+    project: Mapped[Project] = relationship()
     receipt: Mapped[Media | None] = relationship()
+
+
+class MoneyExportState(StrEnum):
+    PENDING = "pending"
+    READY = "ready"
+    FAILED = "failed"
+
+
+class MoneyExport(Base):
+    """A period's entries and receipts, which a worker packs into a ZIP file."""
+
+    __tablename__ = "money_exports"
+
+    id: Mapped[PrimaryKey]
+    company_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("companies.id", ondelete="CASCADE"), index=True
+    )
+    start_date: Mapped[datetime.date]
+    end_date: Mapped[datetime.date]
+    language: Mapped[Language]
+    state: Mapped[MoneyExportState] = mapped_column(default=MoneyExportState.PENDING)
+    created_at: Mapped[CreationTime]
+
+    company: Mapped[Company] = relationship()
+
+    @property
+    def storage_key(self) -> str:
+        return f"users/{self.company.owner_id}/money-exports/{self.id}.zip"

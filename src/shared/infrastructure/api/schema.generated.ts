@@ -361,6 +361,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/dashboard": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get everything that the Dashboard shows. Only `totals` depends on the period. */
+        get: operations["get_dashboard"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/dashboard/project-ranking": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Rank the projects by their margin in a period. Cancelled projects are left out. */
+        get: operations["get_project_ranking"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/estimates": {
         parameters: {
             query?: never;
@@ -492,6 +526,75 @@ export interface paths {
         get?: never;
         /** Mark a lesson as done or not done. Repeatable. */
         put: operations["set_lesson_progress"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/money-entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a period's entries across all projects, latest date first. */
+        get: operations["list_period_entries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/money-entries/{entry_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Replace an entry that no milestone made. */
+        put: operations["update_money_entry"];
+        post?: never;
+        /** Delete an entry that no milestone made, with its receipt. Repeating it succeeds. */
+        delete: operations["delete_money_entry"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/money-exports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Start packing a period's entries and receipts for the accountant. */
+        post: operations["create_money_export"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/money-exports/{export_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an export's state, and its download URL once it is ready. */
+        get: operations["get_money_export"];
+        put?: never;
         post?: never;
         delete?: never;
         options?: never;
@@ -933,6 +1036,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/projects/{project_id}/cost-plan": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the approved revenue and planned cost of a project. */
+        get: operations["get_cost_plan"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/projects/{project_id}/finish": {
         parameters: {
             query?: never;
@@ -996,6 +1116,24 @@ export interface paths {
         post?: never;
         /** Revoke a client user's access and cancel their mandate. */
         delete: operations["remove_member"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/projects/{project_id}/money-entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a project's entries, latest date first. */
+        get: operations["list_money_entries"];
+        put?: never;
+        /** Create an entry. A refund has a negative amount. Repeating `id` returns the stored one. */
+        post: operations["create_money_entry"];
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -1114,6 +1252,11 @@ export interface components {
          * @enum {string}
          */
         ApprovalChannel: "app" | "paper" | "phone";
+        /**
+         * ApprovalKind
+         * @enum {string}
+         */
+        ApprovalKind: "budget" | "change_order" | "requested_milestone" | "disputed_milestone";
         /**
          * BudgetKind
          * @enum {string}
@@ -1499,6 +1642,20 @@ export interface components {
             /** Timezone */
             timeZone: string;
         };
+        /**
+         * CostPlanResponse
+         * @description Sums over the approved budget and change orders, excluding VAT.
+         */
+        CostPlanResponse: {
+            /** Approvedsubtotal */
+            approvedSubtotal: string;
+            /** Hasapprovedbudget */
+            hasApprovedBudget: boolean;
+            /** Plannedcost */
+            plannedCost: string;
+            /** Uncostedlinecount */
+            uncostedLineCount: number;
+        };
         /** CoursePage */
         CoursePage: {
             /** Items */
@@ -1536,6 +1693,35 @@ export interface components {
             /** Title */
             title: string;
         };
+        /** DashboardResponse */
+        DashboardResponse: {
+            /** Activeprojectcount */
+            activeProjectCount: number;
+            /** Companyname */
+            companyName: string;
+            /** Months */
+            months: components["schemas"]["MonthTotals"][];
+            /** Pendingapprovals */
+            pendingApprovals: components["schemas"]["PendingApproval"][];
+            period: components["schemas"]["DateRange"];
+            /** Projectcount */
+            projectCount: number;
+            receivables: components["schemas"]["Receivables"];
+            totals: components["schemas"]["MoneyTotals"];
+        };
+        /** DateRange */
+        DateRange: {
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+        };
         /**
          * DecimalMark
          * @enum {string}
@@ -1557,6 +1743,22 @@ export interface components {
         EmailConfirmationRequest: {
             /** Code */
             code: string;
+        };
+        /**
+         * EntryCategory
+         * @enum {string}
+         */
+        EntryCategory: "materials" | "labour" | "subcontract" | "other" | "client_payment";
+        /**
+         * EntryKind
+         * @enum {string}
+         */
+        EntryKind: "income" | "expense";
+        /** EntryProjectResponse */
+        EntryProjectResponse: {
+            /** Name */
+            name: string;
+            status: components["schemas"]["ProjectStatus"];
         };
         /** ErrorResponse */
         ErrorResponse: {
@@ -2045,6 +2247,119 @@ export interface components {
              */
             userId: string;
         };
+        /** MoneyEntryPage */
+        MoneyEntryPage: {
+            /** Items */
+            items: components["schemas"]["MoneyEntryResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** MoneyEntryRequest */
+        MoneyEntryRequest: {
+            /** Amount */
+            amount: string;
+            category: components["schemas"]["EntryCategory"];
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            kind: components["schemas"]["EntryKind"];
+            /**
+             * Note
+             * @default
+             */
+            note?: string;
+            /**
+             * Receiptid
+             * @default null
+             */
+            receiptId?: string | null;
+            /**
+             * Vatamount
+             * @default 0.00
+             */
+            vatAmount?: string;
+        };
+        /** MoneyEntryResponse */
+        MoneyEntryResponse: {
+            /** Amount */
+            amount: string;
+            category: components["schemas"]["EntryCategory"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["EntryKind"];
+            /** Milestoneid */
+            milestoneId: string | null;
+            /** Note */
+            note: string;
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            receipt: components["schemas"]["MediaResponse"] | null;
+            /** Vatamount */
+            vatAmount: string;
+        };
+        /** MoneyExportResponse */
+        MoneyExportResponse: {
+            /** Filename */
+            fileName: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            state: components["schemas"]["MoneyExportState"];
+            /** Url */
+            url: string | null;
+        };
+        /**
+         * MoneyExportState
+         * @enum {string}
+         */
+        MoneyExportState: "pending" | "ready" | "failed";
+        /**
+         * MoneyTotals
+         * @description Amounts include VAT unless their name starts with `net`.
+         */
+        MoneyTotals: {
+            /** Expenses */
+            expenses: string;
+            /** Income */
+            income: string;
+            /** Margin */
+            margin: string;
+            /** Marginpct */
+            marginPct: string | null;
+            /** Netmargin */
+            netMargin: string;
+            /** Netmarginpct */
+            netMarginPct: string | null;
+        };
+        /** MonthTotals */
+        MonthTotals: {
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            totals: components["schemas"]["MoneyTotals"];
+        };
         /** NewBudgetRequest */
         NewBudgetRequest: {
             /**
@@ -2122,6 +2437,38 @@ export interface components {
              */
             videoId?: string | null;
         };
+        /** NewMoneyEntryRequest */
+        NewMoneyEntryRequest: {
+            /** Amount */
+            amount: string;
+            category: components["schemas"]["EntryCategory"];
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id?: string;
+            kind: components["schemas"]["EntryKind"];
+            /**
+             * Note
+             * @default
+             */
+            note?: string;
+            /**
+             * Receiptid
+             * @default null
+             */
+            receiptId?: string | null;
+            /**
+             * Vatamount
+             * @default 0.00
+             */
+            vatAmount?: string;
+        };
         /** NewProjectRequest */
         NewProjectRequest: {
             /** Address */
@@ -2191,6 +2538,128 @@ export interface components {
             email: string;
             /** Password */
             password: string;
+        };
+        /**
+         * PendingApproval
+         * @description A budget has a `version`, and a milestone has a `title`.
+         */
+        PendingApproval: {
+            /** Amount */
+            amount: string;
+            kind: components["schemas"]["ApprovalKind"];
+            /**
+             * Pendingsince
+             * Format: date-time
+             */
+            pendingSince: string;
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            /** Projectname */
+            projectName: string;
+            /**
+             * Subjectid
+             * Format: uuid
+             */
+            subjectId: string;
+            /** Title */
+            title: string | null;
+            /** Version */
+            version: number | null;
+        };
+        /** PeriodEntriesQuery */
+        PeriodEntriesQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor?: string | null;
+            /**
+             * Enddate
+             * @default null
+             */
+            endDate?: string | null;
+            /** @default null */
+            kind?: components["schemas"]["EntryKind"] | null;
+            /**
+             * Limit
+             * @default 50
+             */
+            limit?: number;
+            /** @default this_month */
+            period?: components["schemas"]["PeriodName"];
+            /**
+             * Startdate
+             * @default null
+             */
+            startDate?: string | null;
+        };
+        /** PeriodEntryPage */
+        PeriodEntryPage: {
+            /** Items */
+            items: components["schemas"]["PeriodEntryResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** PeriodEntryResponse */
+        PeriodEntryResponse: {
+            /** Amount */
+            amount: string;
+            category: components["schemas"]["EntryCategory"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["EntryKind"];
+            /** Milestoneid */
+            milestoneId: string | null;
+            /** Note */
+            note: string;
+            project: components["schemas"]["EntryProjectResponse"];
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            receipt: components["schemas"]["MediaResponse"] | null;
+            /** Vatamount */
+            vatAmount: string;
+        };
+        /**
+         * PeriodName
+         * @enum {string}
+         */
+        PeriodName: "this_month" | "last_month" | "this_quarter" | "last_quarter" | "this_year" | "last_year" | "custom";
+        /**
+         * PeriodRequest
+         * @description `startDate` and `endDate` are required for the `custom` period and refused otherwise.
+         */
+        PeriodRequest: {
+            /**
+             * Enddate
+             * @default null
+             */
+            endDate?: string | null;
+            /** @default this_month */
+            period?: components["schemas"]["PeriodName"];
+            /**
+             * Startdate
+             * @default null
+             */
+            startDate?: string | null;
         };
         /** PortalBudgetLineResponse */
         PortalBudgetLineResponse: {
@@ -2495,6 +2964,29 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** ProjectRankingResponse */
+        ProjectRankingResponse: {
+            period: components["schemas"]["DateRange"];
+            /** Projects */
+            projects: components["schemas"]["RankedProject"][];
+            totals: components["schemas"]["MoneyTotals"];
+        };
+        /** ProjectReceivable */
+        ProjectReceivable: {
+            /** Clientname */
+            clientName: string;
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            /** Projectname */
+            projectName: string;
+            /** Requestedamount */
+            requestedAmount: string;
+            /** Unpaidamount */
+            unpaidAmount: string;
+        };
         /** ProjectRequest */
         ProjectRequest: {
             /** Address */
@@ -2569,6 +3061,29 @@ export interface components {
          * @enum {string}
          */
         ProjectStatus: "draft" | "quoted" | "in_progress" | "finished" | "cancelled";
+        /** RankedProject */
+        RankedProject: {
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            /** Projectname */
+            projectName: string;
+            totals: components["schemas"]["MoneyTotals"];
+        };
+        /**
+         * Receivables
+         * @description `requestedAmount` is the part of `unpaidAmount` that clients have been asked to pay.
+         */
+        Receivables: {
+            /** Projects */
+            projects: components["schemas"]["ProjectReceivable"][];
+            /** Requestedamount */
+            requestedAmount: string;
+            /** Unpaidamount */
+            unpaidAmount: string;
+        };
         /** RecordApprovalRequest */
         RecordApprovalRequest: {
             /**
@@ -3585,6 +4100,72 @@ export interface operations {
             };
         };
     };
+    get_dashboard: {
+        parameters: {
+            query?: {
+                period?: components["schemas"]["PeriodName"];
+                startDate?: string | null;
+                endDate?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DashboardResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_project_ranking: {
+        parameters: {
+            query?: {
+                period?: components["schemas"]["PeriodName"];
+                startDate?: string | null;
+                endDate?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProjectRankingResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_estimates: {
         parameters: {
             query?: {
@@ -3890,6 +4471,170 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_period_entries: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                period?: components["schemas"]["PeriodName"];
+                startDate?: string | null;
+                endDate?: string | null;
+                kind?: components["schemas"]["EntryKind"] | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PeriodEntryPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_money_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                entry_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MoneyEntryRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MoneyEntryResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_money_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                entry_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_money_export: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PeriodRequest"];
+            };
+        };
+        responses: {
+            /** @description Accepted */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MoneyExportResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_money_export: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                export_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MoneyExportResponse"];
+                };
             };
             /** @description Unprocessable Content */
             422: {
@@ -5015,6 +5760,37 @@ export interface operations {
             };
         };
     };
+    get_cost_plan: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CostPlanResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     finish_project: {
         parameters: {
             query?: never;
@@ -5126,6 +5902,75 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_money_entries: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MoneyEntryPage"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_money_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewMoneyEntryRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MoneyEntryResponse"];
+                };
             };
             /** @description Unprocessable Content */
             422: {

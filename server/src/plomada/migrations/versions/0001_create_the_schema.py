@@ -342,6 +342,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_lessons_course_id"), "lessons", ["course_id"], unique=False)
     op.create_table(
+        "money_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "ready", "failed", name="moneyexportstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_money_exports_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_money_exports")),
+    )
+    op.create_index(
+        op.f("ix_money_exports_company_id"), "money_exports", ["company_id"], unique=False
+    )
+    op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("supplier_id", sa.Uuid(), nullable=False),
@@ -965,6 +995,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_products_search_vector"), table_name="products", postgresql_using="gin")
     op.drop_index(op.f("ix_products_category_id"), table_name="products")
     op.drop_table("products")
+    op.drop_index(op.f("ix_money_exports_company_id"), table_name="money_exports")
+    op.drop_table("money_exports")
     op.drop_index(op.f("ix_lessons_course_id"), table_name="lessons")
     op.drop_table("lessons")
     op.drop_index(op.f("ix_estimates_company_id_created_at"), table_name="estimates")
