@@ -33,7 +33,7 @@ def check_deduction(budget: Budget) -> None:
 
 def _append_milestone(contract: Contract, change_order: Budget) -> None:
     with force_locale(contract.project.company.owner.language):
-        title = _("Change order %(number)s", number=change_order.version)
+        title = change_order.title or _("Change order %(number)s", number=change_order.version)
     position = max((milestone.position for milestone in contract.milestones), default=-1) + 1
     contract.milestones.append(
         Milestone(

@@ -18,7 +18,6 @@ from plomada.core.database import db
 from plomada.core.errors import ConflictError, InvalidInputError, ServiceUnavailableError
 from plomada.core.tasks import enqueue_task
 from plomada.projects.models import Project
-from plomada.projects.signals import member_removed
 
 
 def _find_open_mandate(contract: Contract, holder: User) -> Mandate | None:
@@ -72,7 +71,6 @@ def _cancel_mandate(mandate: Mandate) -> None:
         enqueue_task(cancel_gateway_mandate, mandate.reference)
 
 
-@member_removed.connect
 def cancel_project_mandate(project: Project, user: User) -> None:
     contract = find_contract(project)
     if contract and (mandate := _find_open_mandate(contract, user)):

@@ -12,7 +12,6 @@ from plomada.contracts.transitions import (
     is_action_allowed,
 )
 from plomada.projects.models import Project
-from plomada.projects.signals import project_cancelled
 
 
 def request_milestone(milestone: Milestone, contractor: User) -> None:
@@ -39,7 +38,6 @@ def approve_milestone(
     start_collections(milestone.contract)
 
 
-@project_cancelled.connect
 def cancel_open_requests(project: Project) -> None:
     contract = find_contract(project)
     for milestone in contract.milestones if contract else []:

@@ -7,7 +7,7 @@ from flask_babel import gettext as _
 from plomada.auth.context import get_current_user
 from plomada.auth.models import Role
 from plomada.budgets.signals import budget_approved, budget_sending
-from plomada.contracts import access, change_orders, deposits, mandates, milestone_routes, service
+from plomada.contracts import access, change_orders, deposits, mandates, milestone_routes, milestones, service
 from plomada.contracts.attempts import apply_payment_event
 from plomada.contracts.collection import is_debit_available
 from plomada.contracts.gateway import InvalidWebhookError, MandateEvent, PaymentEvent
@@ -23,12 +23,15 @@ from plomada.contracts.tasks import get_gateway
 from plomada.core.endpoint import endpoint, public_endpoint
 from plomada.core.errors import ApiError, NotFoundError
 from plomada.projects.access import get_project, lock_project
+from plomada.projects.signals import member_removed, project_cancelled
 
 blueprint = Blueprint("contracts", __name__)
 blueprint.register_blueprint(milestone_routes.blueprint)
 
 budget_sending.connect(change_orders.check_deduction)
 budget_approved.connect(change_orders.apply_change_order)
+member_removed.connect(mandates.cancel_project_mandate)
+project_cancelled.connect(milestones.cancel_open_requests)
 
 
 @blueprint.get("/projects/<uuid:project_id>/contract-basis")

@@ -8,7 +8,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from plomada.budgets.models import BudgetKind
-from plomada.companies.schemas import Iban
+from plomada.companies.fields import Iban
 from plomada.contracts.models import MandateStatus, MilestoneAction, MilestoneState, PaymentMethod
 from plomada.core.fields import CalendarDate, Name, PositiveMoney, Text
 from plomada.core.schemas import RequestSchema, ResponseSchema
@@ -103,6 +103,7 @@ class ContractBudgetResponse(ResponseSchema):
     id: uuid.UUID
     kind: BudgetKind
     version: int
+    title: str
     total: Decimal
     approved_at: datetime.datetime | None
 

@@ -4,7 +4,7 @@ import uuid
 from datetime import datetime
 from decimal import Decimal
 
-from plomada.budgets.models import BudgetKind
+from plomada.budgets.models import ApprovalChannel, BudgetKind
 from plomada.contracts.models import Contract
 from plomada.contracts.schemas import MilestoneRecord
 from plomada.core.schemas import ResponseSchema
@@ -24,10 +24,13 @@ class SnapshotLine(ResponseSchema):
 class SnapshotBudget(ResponseSchema):
     kind: BudgetKind
     version: int
+    title: str
     subtotal: Decimal
     vat_total: Decimal
     total: Decimal
     approved_at: datetime | None
+    approval_channel: ApprovalChannel | None
+    approver_name: str | None
     lines: list[SnapshotLine]
 
 
@@ -53,10 +56,10 @@ def build_contract_snapshot(contract: Contract) -> ContractSnapshot:
         created_at=contract.created_at,
         project_name=project.name,
         project_address=project.address,
-        company_name=project.company.name,
-        company_tax_id=project.company.tax_id,
-        company_address=project.company.address,
-        client_name=project.client.name,
+        company_name=contract.budget.company_name or project.company.name,
+        company_tax_id=contract.budget.company_tax_id,
+        company_address=contract.budget.company_address,
+        client_name=contract.budget.client_name or project.client.name,
         terms=contract.budget.terms,
         total=contract.total,
         budgets=[SnapshotBudget.model_validate(budget) for budget in contract.approved_budgets],
