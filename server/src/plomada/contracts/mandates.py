@@ -32,7 +32,9 @@ def create_mandate(contract: Contract, holder: User, request: MandateRequest) ->
     if not is_debit_available():
         raise ConflictError("debit_unavailable", _("Direct debit is not offered. Pay by transfer."))
     if _find_open_mandate(contract, holder):
-        raise ConflictError("mandate_exists", _("You already have a direct debit for this project."))
+        raise ConflictError(
+            "mandate_exists", _("You already have a direct debit for this project.")
+        )
 
     mandate_id = uuid.uuid4()
     try:

@@ -7,7 +7,15 @@ from flask_babel import gettext as _
 from plomada.auth.context import get_current_user
 from plomada.auth.models import Role
 from plomada.budgets.signals import budget_approved, budget_sending
-from plomada.contracts import access, change_orders, deposits, mandates, milestone_routes, milestones, service
+from plomada.contracts import (
+    access,
+    change_orders,
+    deposits,
+    mandates,
+    milestone_routes,
+    milestones,
+    service,
+)
 from plomada.contracts.attempts import apply_payment_event
 from plomada.contracts.collection import is_debit_available
 from plomada.contracts.gateway import InvalidWebhookError, MandateEvent, PaymentEvent
