@@ -533,6 +533,108 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/milestones/{milestone_id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve the balance, which is debited if the caller's mandate is active. */
+        post: operations["approve_milestone"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/milestones/{milestone_id}/cancel-request": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Return the milestone to pending. */
+        post: operations["cancel_milestone_request"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/milestones/{milestone_id}/dispute": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Dispute a request, with a reason. Nothing is collected. */
+        post: operations["dispute_milestone"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/milestones/{milestone_id}/payments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record a whole or partial payment. Repeating `id` records nothing more. */
+        post: operations["record_payment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/milestones/{milestone_id}/payments/{payment_id}/reverse": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reverse a recorded payment with a negative income entry. */
+        post: operations["reverse_payment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/milestones/{milestone_id}/request": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Ask the client to approve the milestone's balance. */
+        post: operations["request_milestone"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/money-entries": {
         parameters: {
             query?: never;
@@ -830,6 +932,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/payment-webhooks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Apply a signed event from the payment gateway. Events may repeat and arrive in any order. */
+        post: operations["receive_payment_webhook"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/portal/budgets/{budget_id}": {
         parameters: {
             query?: never;
@@ -1036,6 +1155,42 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/projects/{project_id}/contract": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the contract, or a 404 with the code `no_contract`. */
+        get: operations["get_contract"];
+        /** Replace the milestones. Only pending ones with no payment may change. */
+        put: operations["replace_milestones"];
+        /** Create the contract from the approved budget, whose total the milestones must equal. */
+        post: operations["create_contract"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/projects/{project_id}/contract-basis": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Give the approved total and the deposits from which a contract would be created. */
+        get: operations["get_contract_basis"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/projects/{project_id}/cost-plan": {
         parameters: {
             query?: never;
@@ -1082,6 +1237,24 @@ export interface paths {
         /** Create a single-use code that lasts 14 days. */
         post: operations["create_invite"];
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/projects/{project_id}/mandate": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Authorise debits of the milestones that the caller approves. */
+        post: operations["create_mandate"];
+        /** Cancel the caller's mandate. A debit in flight still settles. */
+        delete: operations["cancel_mandate"];
         options?: never;
         head?: never;
         patch?: never;
@@ -1642,6 +1815,82 @@ export interface components {
             /** Timezone */
             timeZone: string;
         };
+        /** ContractBasisResponse */
+        ContractBasisResponse: {
+            /** Approvedtotal */
+            approvedTotal: string | null;
+            /** Deposittotal */
+            depositTotal: string;
+        };
+        /** ContractBudgetResponse */
+        ContractBudgetResponse: {
+            /** Approvedat */
+            approvedAt: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["BudgetKind"];
+            /** Title */
+            title: string;
+            /** Total */
+            total: string;
+            /** Version */
+            version: number;
+        };
+        /** ContractResponse */
+        ContractResponse: {
+            /**
+             * Budgetid
+             * Format: uuid
+             */
+            budgetId: string;
+            /** Budgets */
+            budgets: components["schemas"]["ContractBudgetResponse"][];
+            /** Clientname */
+            clientName: string;
+            /** Collectedamount */
+            collectedAmount: string;
+            /** Collectingamount */
+            collectingAmount: string;
+            /** Companyname */
+            companyName: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Iban */
+            iban: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Isdebitavailable */
+            isDebitAvailable: boolean;
+            /** Isprojectcancelled */
+            isProjectCancelled: boolean;
+            /** Mandateid */
+            mandateId: string | null;
+            /** Mandatelastdigits */
+            mandateLastDigits: string | null;
+            mandateStatus: components["schemas"]["MandateStatus"];
+            /** Milestones */
+            milestones: components["schemas"]["MilestoneResponse"][];
+            /** Outstandingamount */
+            outstandingAmount: string;
+            /**
+             * Projectid
+             * Format: uuid
+             */
+            projectId: string;
+            /** Terms */
+            terms: string;
+            /** Total */
+            total: string;
+        };
         /**
          * CostPlanResponse
          * @description Sums over the approved budget and change orders, excluding VAT.
@@ -1732,6 +1981,11 @@ export interface components {
          * @enum {string}
          */
         DiscountScale: "percent" | "fraction";
+        /** DisputeRequest */
+        DisputeRequest: {
+            /** Reason */
+            reason: string;
+        };
         /** EmailChangeRequest */
         EmailChangeRequest: {
             /** Email */
@@ -2191,6 +2445,18 @@ export interface components {
             /** Password */
             password: string;
         };
+        /** MandateRequest */
+        MandateRequest: {
+            /** Holdername */
+            holderName: string;
+            /** Iban */
+            iban: string;
+        };
+        /**
+         * MandateStatus
+         * @enum {string}
+         */
+        MandateStatus: "none" | "pending" | "active" | "failed" | "cancelled";
         /**
          * MediaPurpose
          * @enum {string}
@@ -2247,6 +2513,97 @@ export interface components {
              */
             userId: string;
         };
+        /**
+         * MilestoneAction
+         * @enum {string}
+         */
+        MilestoneAction: "request" | "cancel_request" | "approve" | "dispute" | "start_collection" | "confirm_debit" | "fail_debit" | "return_debit" | "record_payment" | "reverse_payment" | "apply_deduction";
+        /** MilestoneApprovalQuery */
+        MilestoneApprovalQuery: {
+            /**
+             * Expectedbalance
+             * @default null
+             */
+            expectedBalance?: string | null;
+        };
+        /** MilestoneEventResponse */
+        MilestoneEventResponse: {
+            action: components["schemas"]["MilestoneAction"];
+            /** Actorname */
+            actorName: string | null;
+            /** Amount */
+            amount: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Reason */
+            reason: string | null;
+        };
+        /** MilestonePlanRequest */
+        MilestonePlanRequest: {
+            /** Milestones */
+            milestones: components["schemas"]["MilestoneRequest"][];
+        };
+        /** MilestoneRequest */
+        MilestoneRequest: {
+            /** Amount */
+            amount: string;
+            /**
+             * Id
+             * @default null
+             */
+            id?: string | null;
+            /** Title */
+            title: string;
+        };
+        /** MilestoneResponse */
+        MilestoneResponse: {
+            /** Actions */
+            actions: components["schemas"]["MilestoneAction"][];
+            /** Amount */
+            amount: string;
+            /** Balance */
+            balance: string;
+            /** Changeorderid */
+            changeOrderId: string | null;
+            /** Debitamount */
+            debitAmount: string;
+            /** Events */
+            events: components["schemas"]["MilestoneEventResponse"][];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Isapprovedbycaller
+             * @default false
+             */
+            isApprovedByCaller: boolean;
+            /** Iseditable */
+            isEditable: boolean;
+            /** Paidamount */
+            paidAmount: string;
+            /** Payments */
+            payments: components["schemas"]["PaymentResponse"][];
+            state: components["schemas"]["MilestoneState"];
+            /**
+             * Statechangedat
+             * Format: date-time
+             */
+            stateChangedAt: string;
+            /** Title */
+            title: string;
+            /** Transferreference */
+            transferReference: string;
+        };
+        /**
+         * MilestoneState
+         * @enum {string}
+         */
+        MilestoneState: "pending" | "requested" | "approved" | "collecting" | "paid" | "disputed" | "failed";
         /** MoneyEntryPage */
         MoneyEntryPage: {
             /** Items */
@@ -2394,6 +2751,16 @@ export interface components {
             /** Phone */
             phone: string;
         };
+        /** NewContractRequest */
+        NewContractRequest: {
+            /** Milestones */
+            milestones: components["schemas"]["MilestoneRequest"][];
+            /**
+             * Shouldapplydeposits
+             * @default true
+             */
+            shouldApplyDeposits?: boolean;
+        };
         /** NewEstimateRequest */
         NewEstimateRequest: {
             /**
@@ -2538,6 +2905,31 @@ export interface components {
             email: string;
             /** Password */
             password: string;
+        };
+        /**
+         * PaymentMethod
+         * @enum {string}
+         */
+        PaymentMethod: "debit" | "transfer" | "card" | "cash" | "other";
+        /** PaymentResponse */
+        PaymentResponse: {
+            /** Amount */
+            amount: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Isreversible */
+            isReversible: boolean;
+            method: components["schemas"]["PaymentMethod"];
+            /** Reversedat */
+            reversedAt: string | null;
         };
         /**
          * PendingApproval
@@ -3091,6 +3483,26 @@ export interface components {
              * @enum {string}
              */
             channel: "paper" | "phone";
+        };
+        /** RecordPaymentRequest */
+        RecordPaymentRequest: {
+            /** Amount */
+            amount: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id?: string;
+            /**
+             * Method
+             * @enum {string}
+             */
+            method: "transfer" | "card" | "cash" | "other";
         };
         /** RegistrationRequest */
         RegistrationRequest: {
@@ -4483,6 +4895,203 @@ export interface operations {
             };
         };
     };
+    approve_milestone: {
+        parameters: {
+            query?: {
+                expectedBalance?: string | null;
+            };
+            header?: never;
+            path: {
+                milestone_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MilestoneResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_milestone_request: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                milestone_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MilestoneResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    dispute_milestone: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                milestone_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DisputeRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MilestoneResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_payment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                milestone_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordPaymentRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MilestoneResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reverse_payment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                milestone_id: string;
+                payment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MilestoneResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    request_milestone: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                milestone_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MilestoneResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_period_entries: {
         parameters: {
             query?: {
@@ -5298,6 +5907,33 @@ export interface operations {
             };
         };
     };
+    receive_payment_webhook: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_portal_budget: {
         parameters: {
             query?: never;
@@ -5760,6 +6396,138 @@ export interface operations {
             };
         };
     };
+    get_contract: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ContractResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    replace_milestones: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MilestonePlanRequest"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ContractResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_contract: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewContractRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ContractResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_contract_basis: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ContractBasisResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_cost_plan: {
         parameters: {
             query?: never;
@@ -5841,6 +6609,70 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["InviteResponse"];
                 };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_mandate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MandateRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ContractResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_mandate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Unprocessable Content */
             422: {

@@ -853,6 +853,48 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "mandates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("holder_id", sa.Uuid(), nullable=True),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("last_digits", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "none",
+                "pending",
+                "active",
+                "failed",
+                "cancelled",
+                name="mandatestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contract_id"],
+            ["contracts.id"],
+            name=op.f("fk_mandates_contract_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["holder_id"], ["users.id"], name=op.f("fk_mandates_holder_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mandates")),
+    )
+    op.create_index(op.f("ix_mandates_contract_id"), "mandates", ["contract_id"], unique=False)
+    op.create_index(op.f("ix_mandates_holder_id"), "mandates", ["holder_id"], unique=False)
+    op.create_index(
+        "uq_mandates_open_holder",
+        "mandates",
+        ["contract_id", "holder_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'active')"),
+    )
+    op.create_table(
         "milestones",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("contract_id", sa.Uuid(), nullable=False),
@@ -877,6 +919,24 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("change_order_id", sa.Uuid(), nullable=True),
+        sa.Column("approver_id", sa.Uuid(), nullable=True),
+        sa.Column("approved_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.CheckConstraint(
+            "paid_amount BETWEEN 0 AND amount", name=op.f("ck_milestones_paid_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["approver_id"],
+            ["users.id"],
+            name=op.f("fk_milestones_approver_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["change_order_id"],
+            ["budgets.id"],
+            name=op.f("fk_milestones_change_order_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["contract_id"],
             ["contracts.id"],
@@ -885,7 +945,59 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_milestones")),
     )
+    op.create_index(op.f("ix_milestones_approver_id"), "milestones", ["approver_id"], unique=False)
+    op.create_index(
+        op.f("ix_milestones_change_order_id"), "milestones", ["change_order_id"], unique=False
+    )
     op.create_index(op.f("ix_milestones_contract_id"), "milestones", ["contract_id"], unique=False)
+    op.create_table(
+        "milestone_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("milestone_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "request",
+                "cancel_request",
+                "approve",
+                "dispute",
+                "start_collection",
+                "confirm_debit",
+                "fail_debit",
+                "return_debit",
+                "record_payment",
+                "reverse_payment",
+                "apply_deduction",
+                name="milestoneaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["users.id"],
+            name=op.f("fk_milestone_events_actor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["milestone_id"],
+            ["milestones.id"],
+            name=op.f("fk_milestone_events_milestone_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_milestone_events")),
+    )
+    op.create_index(
+        op.f("ix_milestone_events_actor_id"), "milestone_events", ["actor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_milestone_events_milestone_id"), "milestone_events", ["milestone_id"], unique=False
+    )
     op.create_table(
         "money_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -949,9 +1061,100 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_money_entries_receipt_id"), "money_entries", ["receipt_id"], unique=False
     )
+    op.create_table(
+        "payment_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("milestone_id", sa.Uuid(), nullable=False),
+        sa.Column("mandate_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "failed",
+                "succeeded",
+                "returned",
+                name="attemptstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["mandate_id"],
+            ["mandates.id"],
+            name=op.f("fk_payment_attempts_mandate_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["milestone_id"],
+            ["milestones.id"],
+            name=op.f("fk_payment_attempts_milestone_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_attempts")),
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_mandate_id"), "payment_attempts", ["mandate_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_milestone_id"), "payment_attempts", ["milestone_id"], unique=False
+    )
+    op.create_index(
+        "uq_payment_attempts_pending_milestone",
+        "payment_attempts",
+        ["milestone_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("milestone_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "debit",
+                "transfer",
+                "card",
+                "cash",
+                "other",
+                name="paymentmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("vat_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_positive_amount")),
+        sa.ForeignKeyConstraint(
+            ["milestone_id"],
+            ["milestones.id"],
+            name=op.f("fk_payments_milestone_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_milestone_id"), "payments", ["milestone_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_payments_milestone_id"), table_name="payments")
+    op.drop_table("payments")
+    op.drop_index(
+        "uq_payment_attempts_pending_milestone",
+        table_name="payment_attempts",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_payment_attempts_milestone_id"), table_name="payment_attempts")
+    op.drop_index(op.f("ix_payment_attempts_mandate_id"), table_name="payment_attempts")
+    op.drop_table("payment_attempts")
     op.drop_index(op.f("ix_money_entries_receipt_id"), table_name="money_entries")
     op.drop_index(
         op.f("ix_money_entries_project_id_date"),
@@ -960,8 +1163,21 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_money_entries_milestone_id"), table_name="money_entries")
     op.drop_table("money_entries")
+    op.drop_index(op.f("ix_milestone_events_milestone_id"), table_name="milestone_events")
+    op.drop_index(op.f("ix_milestone_events_actor_id"), table_name="milestone_events")
+    op.drop_table("milestone_events")
     op.drop_index(op.f("ix_milestones_contract_id"), table_name="milestones")
+    op.drop_index(op.f("ix_milestones_change_order_id"), table_name="milestones")
+    op.drop_index(op.f("ix_milestones_approver_id"), table_name="milestones")
     op.drop_table("milestones")
+    op.drop_index(
+        "uq_mandates_open_holder",
+        table_name="mandates",
+        postgresql_where=sa.text("status IN ('pending', 'active')"),
+    )
+    op.drop_index(op.f("ix_mandates_holder_id"), table_name="mandates")
+    op.drop_index(op.f("ix_mandates_contract_id"), table_name="mandates")
+    op.drop_table("mandates")
     op.drop_table("report_media")
     op.drop_table("contracts")
     op.drop_index(op.f("ix_budget_pdfs_owner_id"), table_name="budget_pdfs")
