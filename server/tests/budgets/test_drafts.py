@@ -73,6 +73,14 @@ def test_repeated_mutation_succeeds_without_undoing_a_later_save(contractor, dra
     assert (response.status_code, draft.revision, len(draft.lines)) == (200, 3, 1)
 
 
+def test_repeated_mutation_does_not_acknowledge_a_later_revision(contractor, draft):
+    mutation_id = str(uuid.uuid4())
+    save_lines(contractor, draft, [], mutationId=mutation_id)
+    save_lines(contractor, draft, [], revision=2)
+
+    assert save_lines(contractor, draft, [], mutationId=mutation_id).json["revision"] == 2
+
+
 def test_one_of_two_concurrent_saves_is_a_conflict(contractor, draft):
     request = (contractor, "PUT", f"/budgets/{draft.id}", {"lines": [], "revision": 1})
 

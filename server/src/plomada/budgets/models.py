@@ -20,6 +20,8 @@ from plomada.core.database import (
 from plomada.core.units import Unit
 from plomada.projects.models import Project
 
+FIRST_REVISION = 1
+
 
 class BudgetKind(StrEnum):
     BUDGET = "budget"
@@ -65,8 +67,8 @@ class Budget(Base):
     created_at: Mapped[CreationTime]
     saved_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
-    # Grows by exactly 1 with each save; the app relies on that to queue saves offline.
-    revision: Mapped[int] = mapped_column(default=1)
+    # Each save adds 1.
+    revision: Mapped[int] = mapped_column(default=FIRST_REVISION)
     recent_mutation_ids: Mapped[list[uuid.UUID]] = mapped_column(ARRAY(Uuid), default=list)
 
     # Set by sending. `number` counts per company, and a project's budgets share it.

@@ -7,7 +7,7 @@ from plomada.auth.context import get_current_company, get_current_user
 from plomada.auth.models import Role
 from plomada.budgets import drafts, portal_routes, queries, service
 from plomada.budgets.access import lock_budget
-from plomada.budgets.models import ApprovalChannel, Budget
+from plomada.budgets.models import FIRST_REVISION, ApprovalChannel, Budget
 from plomada.budgets.schemas import (
     BudgetResponse,
     BudgetSummaryResponse,
@@ -25,6 +25,15 @@ blueprint = Blueprint("budgets", __name__)
 blueprint.register_blueprint(portal_routes.blueprint)
 
 
+def _acknowledge_write(budget_id: uuid.UUID, revision: int) -> BudgetResponse:
+    """Return the budget with the `revision` that the write produced.
+
+    After a replay the stored revision may be another phone's, which the caller must not build on.
+    """
+    budget = queries.fetch_budget(get_current_company(), budget_id)
+    return budget.model_copy(update={"revision": revision})
+
+
 @blueprint.get("/projects/<uuid:project_id>/budgets")
 @endpoint(Role.CONTRACTOR)
 def list_budgets(project_id: uuid.UUID, query: PageQuery) -> Page[BudgetSummaryResponse]:
@@ -39,7 +48,7 @@ def create_budget(project_id: uuid.UUID, json: NewBudgetRequest) -> BudgetRespon
     """Create a draft. Repeating `id` returns the stored one."""
     user = get_current_user()
     budget = drafts.create_draft(user, lock_project(user, project_id), json)
-    return queries.fetch_budget(get_current_company(), budget.id)
+    return _acknowledge_write(budget.id, FIRST_REVISION)
 
 
 @blueprint.get("/budgets/<uuid:budget_id>")
@@ -55,7 +64,7 @@ def save_budget(budget_id: uuid.UUID, json: SaveBudgetRequest) -> BudgetResponse
     """Replace a draft's lines. A stale `revision` is a 409; repeating `mutationId` succeeds."""
     user = get_current_user()
     drafts.save_draft(user, lock_budget(user, budget_id), json)
-    return queries.fetch_budget(get_current_company(), budget_id)
+    return _acknowledge_write(budget_id, json.revision + 1)
 
 
 @blueprint.delete("/budgets/<uuid:budget_id>")
