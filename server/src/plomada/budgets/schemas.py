@@ -126,6 +126,10 @@ class BudgetSummaryResponse(ResponseSchema):
 
 class BudgetResponse(BudgetSummaryResponse):
     terms: str
+    company_name: str | None
+    company_tax_id: str | None
+    company_address: str | None
+    company_phone: str | None
     lines: list[BudgetLineResponse]
 
 

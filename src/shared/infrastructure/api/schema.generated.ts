@@ -1561,6 +1561,14 @@ export interface components {
             approvedAt: string | null;
             /** Approvername */
             approverName: string | null;
+            /** Companyaddress */
+            companyAddress: string | null;
+            /** Companyname */
+            companyName: string | null;
+            /** Companyphone */
+            companyPhone: string | null;
+            /** Companytaxid */
+            companyTaxId: string | null;
             /**
              * Createdat
              * Format: date-time
