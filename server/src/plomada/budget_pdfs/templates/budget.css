@@ -53,11 +53,11 @@ tr { break-inside: avoid; }
   color: #5b6b82;
 }
 
-.letterhead { margin-bottom: 7mm; }
-.letterhead img { float: left; max-width: 40mm; max-height: 20mm; margin-right: 5mm; }
-.company { display: flow-root; }
-.letterhead h2 { font-size: 13pt; line-height: 1.25; margin-bottom: 1mm; }
-.heading { width: 70mm; text-align: right; }
+header { display: flex; align-items: flex-start; margin-bottom: 7mm; }
+header img { flex: none; max-width: 40mm; max-height: 20mm; margin-right: 5mm; }
+.company { flex: 1; min-width: 0; }
+header h2 { font-size: 13pt; line-height: 1.25; margin-bottom: 1mm; }
+.heading { flex: none; width: 70mm; text-align: right; }
 .heading h1 { font-size: 21pt; line-height: 1.1; letter-spacing: -0.02em; color: #2563eb; }
 .reference { margin: 2mm 0 1mm; font-size: 10.5pt; font-weight: 600; }
 

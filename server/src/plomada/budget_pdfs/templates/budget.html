@@ -8,24 +8,20 @@
   <meta name="author" content="{{ letterhead.company_name }}">
 </head>
 <body data-footer="{{ document.heading }} · {{ document.reference }} · {{ _('This document is not an invoice.') }}">
-  <table class="letterhead">
-    <tr>
-      <td>
-        {% if document.logo_uri %}<img src="{{ document.logo_uri }}" alt="">{% endif %}
-        <div class="company">
-          <h2>{{ letterhead.company_name }}</h2>
-          {% if letterhead.tax_id %}<p class="muted">{{ _('Tax ID %(tax_id)s', tax_id=letterhead.tax_id) }}</p>{% endif %}
-          {% for detail in [letterhead.address, letterhead.phone] if detail %}<p class="muted">{{ detail }}</p>{% endfor %}
-        </div>
-      </td>
-      <td class="heading">
-        <h1>{{ document.heading }}</h1>
-        <p class="reference {{ 'draft' if document.is_draft }}">{{ document.reference }}</p>
-        <p class="muted">{{ _('Issued on %(date)s', date=format_date(letterhead.issue_date)) }}</p>
-        <p class="muted">{{ _('Valid until %(date)s', date=format_date(letterhead.expiry_date)) }}</p>
-      </td>
-    </tr>
-  </table>
+  <header>
+    {% if document.logo_uri %}<img src="{{ document.logo_uri }}" alt="">{% endif %}
+    <div class="company">
+      <h2>{{ letterhead.company_name }}</h2>
+      {% if letterhead.tax_id %}<p class="muted">{{ _('Tax ID %(tax_id)s', tax_id=letterhead.tax_id) }}</p>{% endif %}
+      {% for detail in [letterhead.address, letterhead.phone] if detail %}<p class="muted">{{ detail }}</p>{% endfor %}
+    </div>
+    <div class="heading">
+      <h1>{{ document.heading }}</h1>
+      <p class="reference {{ 'draft' if document.is_draft }}">{{ document.reference }}</p>
+      <p class="muted">{{ _('Issued on %(date)s', date=format_date(letterhead.issue_date)) }}</p>
+      <p class="muted">{{ _('Valid until %(date)s', date=format_date(letterhead.expiry_date)) }}</p>
+    </div>
+  </header>
 
   <table class="summary">
     <tr>
