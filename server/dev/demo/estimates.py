@@ -53,6 +53,7 @@ def _build_line(plan: LinePlan) -> EstimateLineRequest:
         product = get_demo_product(description)
         unit_cost = product.discounted_price
         fields |= {"description": product.name, "unit": product.unit, "product_id": product.id}
+        fields["catalogue_price"] = unit_cost
     prices = {"unit_cost": unit_cost, "unit_price": round_money(unit_cost * MARKUP_FACTOR)}
     return EstimateLineRequest.model_validate(fields | prices)
 

@@ -38,6 +38,8 @@ class EstimateLine(Base):
     position: Mapped[int] = mapped_column(primary_key=True)
     chapter: Mapped[str | None]
     product_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey(Product.id))
+    # The product's discounted price when the line was added.
+    catalogue_price: Mapped[MoneyColumn | None]
     description: Mapped[str]
     unit: Mapped[Unit]
     qty_per_m2: Mapped[QuantityColumn | None]
@@ -50,7 +52,3 @@ class EstimateLine(Base):
     @property
     def supplier_name(self) -> str | None:
         return self.product.supplier.name if self.product else None
-
-    @property
-    def image_url(self) -> str | None:
-        return next(iter(self.product.image_urls), None) if self.product else None

@@ -4,9 +4,10 @@ from decimal import Decimal
 from typing import Annotated, Self
 
 from flask_babel import gettext as _
-from pydantic import Field, model_validator
+from pydantic import Field, field_validator, model_validator
 
-from plomada.budgets.schemas import MAX_LINE_COUNT, Paragraph
+from plomada.budgets.schemas import MAX_LINE_COUNT, BudgetLineProductResponse, Paragraph
+from plomada.catalogue.models import Product
 from plomada.core.fields import Money, Name, PositiveQuantity
 from plomada.core.schemas import RequestSchema, ResponseSchema
 from plomada.core.units import Unit
@@ -17,6 +18,7 @@ class EstimateLineRequest(RequestSchema):
 
     chapter: Name | None = None
     product_id: uuid.UUID | None = None
+    catalogue_price: Money | None = None
     description: Paragraph
     unit: Unit = Unit.SQUARE_METRE
     qty_per_m2: PositiveQuantity | None = None
@@ -44,13 +46,25 @@ class EstimateLineResponse(ResponseSchema):
     chapter: str | None
     product_id: uuid.UUID | None
     supplier_name: str | None
-    image_url: str | None
+    catalogue_price: Decimal | None
     description: str
     unit: Unit
     qty_per_m2: Decimal | None
     fixed_qty: Decimal | None
     unit_price: Decimal
     unit_cost: Decimal | None
+    product: BudgetLineProductResponse | None
+
+    @field_validator("product", mode="before")
+    @classmethod
+    def summarize_product(cls, product: object) -> object:
+        if not isinstance(product, Product):
+            return product
+        return BudgetLineProductResponse(
+            image_url=next(iter(product.image_urls), None),
+            list_price=product.list_price,
+            discount_pct=product.discount_pct,
+        )
 
 
 class EstimateResponse(ResponseSchema):
