@@ -1312,6 +1312,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/projects/{project_id}/purchase-list": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the project's approved catalogue products, grouped by supplier. */
+        get: operations["get_purchase_list"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/projects/{project_id}/purchases": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark products as purchased and record the expense. Repeating `id` records nothing. */
+        post: operations["record_purchase"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/projects/{project_id}/reopen": {
         parameters: {
             query?: never;
@@ -2042,6 +2076,11 @@ export interface components {
          */
         EstimateLineRequest: {
             /**
+             * Catalogueprice
+             * @default null
+             */
+            cataloguePrice?: string | null;
+            /**
              * Chapter
              * @default null
              */
@@ -2075,14 +2114,15 @@ export interface components {
         };
         /** EstimateLineResponse */
         EstimateLineResponse: {
+            /** Catalogueprice */
+            cataloguePrice: string | null;
             /** Chapter */
             chapter: string | null;
             /** Description */
             description: string;
             /** Fixedqty */
             fixedQty: string | null;
-            /** Imageurl */
-            imageUrl: string | null;
+            product: components["schemas"]["BudgetLineProductResponse"] | null;
             /** Productid */
             productId: string | null;
             /** Qtyperm2 */
@@ -3461,6 +3501,96 @@ export interface components {
          * @enum {string}
          */
         ProjectStatus: "draft" | "quoted" | "in_progress" | "finished" | "cancelled";
+        /**
+         * PurchaseItemResponse
+         * @description `unit_cost` is the product's current discounted price, excluding VAT.
+         */
+        PurchaseItemResponse: {
+            /** Approvedqty */
+            approvedQty: string;
+            /** Imageurl */
+            imageUrl: string | null;
+            /** Isavailable */
+            isAvailable: boolean;
+            /** Name */
+            name: string;
+            /**
+             * Productid
+             * Format: uuid
+             */
+            productId: string;
+            /** Purchasedqty */
+            purchasedQty: string;
+            /** Remainingqty */
+            remainingQty: string;
+            /** Sku */
+            sku: string;
+            unit: components["schemas"]["Unit"];
+            /** Unitcost */
+            unitCost: string;
+        };
+        /** PurchaseListResponse */
+        PurchaseListResponse: {
+            /** Orders */
+            orders: components["schemas"]["SupplierOrderResponse"][];
+        };
+        /**
+         * PurchaseRequest
+         * @description A materials expense, with the quantities that it pays for.
+         */
+        PurchaseRequest: {
+            /** Amount */
+            amount: string;
+            /**
+             * Category
+             * @default materials
+             * @constant
+             */
+            category?: "materials";
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id?: string;
+            /** Items */
+            items: components["schemas"]["PurchasedItemRequest"][];
+            /**
+             * Kind
+             * @default expense
+             * @constant
+             */
+            kind?: "expense";
+            /**
+             * Note
+             * @default
+             */
+            note?: string;
+            /**
+             * Receiptid
+             * @default null
+             */
+            receiptId?: string | null;
+            /**
+             * Vatamount
+             * @default 0.00
+             */
+            vatAmount?: string;
+        };
+        /** PurchasedItemRequest */
+        PurchasedItemRequest: {
+            /**
+             * Productid
+             * Format: uuid
+             */
+            productId: string;
+            /** Qty */
+            qty: string;
+        };
         /** RankedProject */
         RankedProject: {
             /**
@@ -3624,6 +3754,20 @@ export interface components {
             id: string;
             /** Name */
             name: string;
+        };
+        /** SupplierOrderResponse */
+        SupplierOrderResponse: {
+            /** Conditions */
+            conditions: string;
+            /** Items */
+            items: components["schemas"]["PurchaseItemResponse"][];
+            /**
+             * Supplierid
+             * Format: uuid
+             */
+            supplierId: string;
+            /** Suppliername */
+            supplierName: string;
         };
         /** SupplierPage */
         SupplierPage: {
@@ -6810,6 +6954,72 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["MoneyEntryResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_purchase_list: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PurchaseListResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_purchase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                project_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PurchaseRequest"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PurchaseListResponse"];
                 };
             };
             /** @description Unprocessable Content */

@@ -442,6 +442,7 @@ def upgrade() -> None:
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("chapter", sa.Text(), nullable=True),
         sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("catalogue_price", sa.Numeric(precision=14, scale=2), nullable=True),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column(
             "unit",
@@ -1142,9 +1143,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
     )
     op.create_index(op.f("ix_payments_milestone_id"), "payments", ["milestone_id"], unique=False)
+    op.create_table(
+        "purchased_products",
+        sa.Column("money_entry_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_purchased_products_positive_qty")),
+        sa.ForeignKeyConstraint(
+            ["money_entry_id"],
+            ["money_entries.id"],
+            name=op.f("fk_purchased_products_money_entry_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_purchased_products_product_id")
+        ),
+        sa.PrimaryKeyConstraint("money_entry_id", "product_id", name=op.f("pk_purchased_products")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("purchased_products")
     op.drop_index(op.f("ix_payments_milestone_id"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(
