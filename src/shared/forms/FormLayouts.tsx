@@ -1,0 +1,88 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { useStackNavigation } from '@/shared/navigation';
+import {
+  BottomBar,
+  Button,
+  ConnectionHint,
+  Header,
+  Screen,
+  ScrollContent,
+  Sheet,
+  useConfirmDiscard,
+} from '@/shared/ui';
+import { FormError } from './FormFields';
+import type { FormController } from './useZodForm';
+
+type Props<Input extends FieldValues, Output> = PropsWithChildren<{
+  /** The result of `useZodForm`. */
+  controller: FormController<Input, Output>;
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  needsConnection?: boolean;
+}>;
+
+/** The button, with the reason why it failed or is disabled. */
+export function SubmitButton<Input extends FieldValues, Output>({
+  controller,
+  submitLabel,
+  needsConnection,
+}: Omit<Props<Input, Output>, 'title'>) {
+  return (
+    <>
+      <FormError form={controller.form} />
+      {needsConnection && <ConnectionHint />}
+      <Button
+        label={submitLabel}
+        onPress={controller.submit}
+        isLoading={controller.isSubmitting}
+        needsConnection={needsConnection}
+      />
+    </>
+  );
+}
+
+/** A modal form. It asks before the user leaves typed input, but lets `onSubmit` navigate away. */
+export function FormScreen<Input extends FieldValues, Output>(
+  props: Props<Input, Output> & { action?: ReactNode },
+) {
+  const { controller, title, subtitle, action, children } = props;
+  const navigation = useStackNavigation();
+  const confirmDiscard = useConfirmDiscard();
+
+  usePreventRemove(controller.isDirty, async ({ data }) => {
+    if (controller.isSubmitRunning() || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (
+    <Screen header={<Header isModal {...{ title, subtitle, action }} />}>
+      <ScrollContent>
+        <View className="gap-4">{children}</View>
+      </ScrollContent>
+      <BottomBar>
+        <SubmitButton {...props} />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+/** A short form in a bottom sheet. */
+export function FormSheet<Input extends FieldValues, Output>(
+  props: Props<Input, Output> & { onClose: () => void },
+) {
+  const { controller, title, subtitle, onClose, children } = props;
+  return (
+    <Sheet
+      hasUnsavedInput={controller.isDirty}
+      {...{ title, subtitle, onClose }}
+    >
+      <View className="mb-1 gap-4">{children}</View>
+      <SubmitButton {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './fieldSchemas';
+export * from './FormFields';
+export * from './FormLayouts';
+export * from './useZodForm';

@@ -1,0 +1,3 @@
+import type { budgetPdfs as english } from '../en/budgetPdfs';
+
+export const budgetPdfs: typeof english = {};

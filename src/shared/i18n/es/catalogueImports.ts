@@ -1,0 +1,3 @@
+import type { catalogueImports as english } from '../en/catalogueImports';
+
+export const catalogueImports: typeof english = {};

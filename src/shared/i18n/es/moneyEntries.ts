@@ -1,0 +1,3 @@
+import type { moneyEntries as english } from '../en/moneyEntries';
+
+export const moneyEntries: typeof english = {};

@@ -1,0 +1,2 @@
+export { SocketProvider, useSocket } from './SocketProvider';
+export { useSocketEvent } from './useSocketEvent';
