@@ -1,0 +1,2 @@
+export { accountScreens } from './routes';
+export const SettingsScreen = () => null;

@@ -1,0 +1,3 @@
+export { useInviteLinks } from './hooks/useInviteLinks';
+export { authScreens } from './routes';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,0 +1,4 @@
+export { budgetsScreens } from './routes';
+export const BudgetsTab = (_props: { projectId: string }) => null;
+export const PortalBudgetsTab = (_props: { projectId: string }) => null;
+export const BudgetEffects = () => null;

@@ -1,0 +1,3 @@
+export { catalogueScreens } from './routes';
+export const CatalogueScreen = () => null;
+export const OperatorSuppliersScreen = () => null;

@@ -1,0 +1,2 @@
+export { catalogueImportsScreens } from './routes';
+export const CatalogueImportsScreen = () => null;

@@ -1,0 +1,2 @@
+export { dashboardScreens } from './routes';
+export const DashboardScreen = () => null;

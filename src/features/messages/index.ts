@@ -1,0 +1,3 @@
+export const MessagesTab = (_props: { projectId: string }) => null;
+export const MessageEffects = () => null;
+export const useUnreadMessageCounts = (): Record<string, number> => ({});

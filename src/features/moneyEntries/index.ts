@@ -1,0 +1,2 @@
+export { moneyEntriesScreens } from './routes';
+export const MoneyTab = (_props: { projectId: string }) => null;

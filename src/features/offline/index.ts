@@ -1,0 +1,3 @@
+export { offlineScreens } from './routes';
+export const SyncBanner = () => null;
+export const OfflinePrefetch = () => null;

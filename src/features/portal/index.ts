@@ -1,0 +1,2 @@
+export { MyProjectsScreen } from './screens/MyProjectsScreen';
+export { usePortalProjects } from './usePortalProjects';

@@ -1,0 +1,1 @@
+export { projectDetailScreens } from './routes';

@@ -1,0 +1,11 @@
+export type { Project } from './api';
+export { ContactCard } from './components/ContactCard';
+export { InviteSheet } from './components/InviteSheet';
+export { ProjectActionsSheet } from './components/ProjectActionsSheet';
+export { ProjectPickerSheet } from './components/ProjectPickerSheet';
+export { ProjectProgress } from './components/ProjectProgress';
+export { ProjectStatusPill } from './components/ProjectStatusPill';
+export { useProject, useProjects } from './hooks/useProjects';
+export { projectsScreens } from './routes';
+export { ProjectsScreen } from './screens/ProjectsScreen';
+export { isProjectOpen } from './searchProjects';

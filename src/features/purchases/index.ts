@@ -1,0 +1,1 @@
+export { purchasesScreens } from './routes';

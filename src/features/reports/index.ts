@@ -1,0 +1,2 @@
+export { reportsScreens } from './routes';
+export const ReportsTab = (_props: { projectId: string }) => null;

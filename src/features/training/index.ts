@@ -1,0 +1,2 @@
+export { trainingScreens } from './routes';
+export const OperatorTrainingScreen = () => null;
