@@ -1000,6 +1000,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/v1/portal/projects": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the projects of which the caller is a member, newest first. */
+        get: operations["list_portal_projects"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/portal/projects/{project_id}/budgets": {
         parameters: {
             query?: never;
@@ -2979,6 +2996,13 @@ export interface components {
             /** Reversedat */
             reversedAt: string | null;
         };
+        /** PaymentTotalsResponse */
+        PaymentTotalsResponse: {
+            /** Outstanding */
+            outstanding: string;
+            /** Paid */
+            paid: string;
+        };
         /**
          * PendingApproval
          * @description A budget has a `version`, and a milestone has a `title`.
@@ -3228,6 +3252,50 @@ export interface components {
             validUntil: string;
             /** Version */
             version: number;
+        };
+        /** PortalProjectPage */
+        PortalProjectPage: {
+            /** Items */
+            items: components["schemas"]["PortalProjectResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** PortalProjectResponse */
+        PortalProjectResponse: {
+            /** Address */
+            address: string;
+            /** Companyname */
+            companyName: string;
+            /** Companyphone */
+            companyPhone: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** @default null */
+            latestPhoto: components["schemas"]["MediaResponse"] | null;
+            /** Name */
+            name: string;
+            /** @default null */
+            payments: components["schemas"]["PaymentTotalsResponse"] | null;
+            /** Percentcomplete */
+            percentComplete: number;
+            /**
+             * Plannedenddate
+             * Format: date
+             */
+            plannedEndDate: string;
+            /** Requestedmilestoneids */
+            requestedMilestoneIds: string[];
+            /** Sentbudgets */
+            sentBudgets: components["schemas"]["SentBudgetResponse"][];
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            status: components["schemas"]["ProjectStatus"];
         };
         /** ProductCategoryPage */
         ProductCategoryPage: {
@@ -3738,6 +3806,24 @@ export interface components {
              * @default 30
              */
             validityDays?: number;
+        };
+        /** SentBudgetResponse */
+        SentBudgetResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["BudgetKind"];
+            /**
+             * Sentat
+             * Format: date-time
+             */
+            sentAt: string;
+            /** Total */
+            total: string;
+            /** Version */
+            version: number;
         };
         /** SessionResponse */
         SessionResponse: {
@@ -6170,6 +6256,38 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["PortalBudgetResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_portal_projects: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PortalProjectPage"];
                 };
             };
             /** @description Unprocessable Content */
