@@ -7,9 +7,9 @@ import type { Account } from './Account';
 import { METRO_URL, PREVIEW_URL } from './environment';
 import { Phone } from './Phone';
 
-/** The browser's reports of failed requests, and react-native-web's remarks on props that a phone needs. */
+/** The browser's reports of failed requests, and the remarks of libraries' web builds on what a phone needs. */
 const BROWSER_ONLY_MESSAGES =
-  /Failed to load resource|WebSocket|props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver|Reduced motion setting/;
+  /Failed to load resource|WebSocket|props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver|Reduced motion setting|could not find scrollable ref/;
 
 function createStorageState({ session }: Account) {
   const localStorage = [

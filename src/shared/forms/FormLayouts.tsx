@@ -23,6 +23,7 @@ type Props<Input extends FieldValues, Output> = PropsWithChildren<{
   subtitle?: string;
   submitLabel: string;
   needsConnection?: boolean;
+  isSubmitDisabled?: boolean;
 }>;
 
 /** The button, with the reason why it failed or is disabled. */
@@ -30,6 +31,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
   controller,
   submitLabel,
   needsConnection,
+  isSubmitDisabled,
 }: Omit<Props<Input, Output>, 'title'>) {
   return (
     <>
@@ -39,6 +41,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
         label={submitLabel}
         onPress={controller.submit}
         isLoading={controller.isSubmitting}
+        isDisabled={isSubmitDisabled}
         needsConnection={needsConnection}
       />
     </>
@@ -47,9 +50,9 @@ export function SubmitButton<Input extends FieldValues, Output>({
 
 /** A modal form. It asks before the user leaves typed input, but lets `onSubmit` navigate away. */
 export function FormScreen<Input extends FieldValues, Output>(
-  props: Props<Input, Output> & { action?: ReactNode },
+  props: Props<Input, Output> & { action?: ReactNode; footer?: ReactNode },
 ) {
-  const { controller, title, subtitle, action, children } = props;
+  const { controller, title, subtitle, action, footer, children } = props;
   const navigation = useStackNavigation();
   const confirmDiscard = useConfirmDiscard();
 
@@ -65,6 +68,7 @@ export function FormScreen<Input extends FieldValues, Output>(
         <View className="gap-4">{children}</View>
       </ScrollContent>
       <BottomBar>
+        {footer}
         <SubmitButton {...props} />
       </BottomBar>
     </Screen>
