@@ -1,7 +1,15 @@
+import uuid
+from http import HTTPStatus
+
 from flask import Blueprint
 
-from plomada.account import credentials
-from plomada.account.schemas import EmailChangeRequest, PasswordChangeRequest, ProfileRequest
+from plomada.account import credentials, deletion, exports
+from plomada.account.models import RetainedContract
+from plomada.account.retention import select_retained_contracts
+from plomada.account.tasks import build_data_export
+from plomada.core.pagination import Page, PageQuery, fetch_page
+from plomada.core.tasks import enqueue_task
+from plomada.account.schemas import DataExportResponse, DeletionRequest, DeletionTermsResponse, RetainedContractResponse, EmailChangeRequest, PasswordChangeRequest, ProfileRequest
 from plomada.auth.context import get_current_user
 from plomada.auth.models import Role
 from plomada.auth.rate_limits import limit_failures_by_caller, limit_mail_by_caller
@@ -41,3 +49,44 @@ def change_password(json: PasswordChangeRequest) -> SessionResponse:
     user = get_current_user()
     credentials.change_password(user, json)
     return build_session_response(user, start_session(user))
+
+
+@blueprint.post("/account/exports")
+@endpoint(*Role, status=HTTPStatus.ACCEPTED)
+def create_data_export() -> DataExportResponse:
+    """Start packing the caller's data into a ZIP file."""
+    export = exports.create_data_export(get_current_user())
+    enqueue_task(build_data_export, export.id)
+    return exports.describe_data_export(export)
+
+
+@blueprint.get("/account/exports/<uuid:export_id>")
+@endpoint(*Role)
+def get_data_export(export_id: uuid.UUID) -> DataExportResponse:
+    """Get an export's state, and its download URL once it is ready."""
+    return exports.describe_data_export(exports.get_data_export(get_current_user(), export_id))
+
+
+@blueprint.get("/account/deletion-terms")
+@endpoint(*Role)
+def get_deletion_terms() -> DeletionTermsResponse:
+    """Say what a deletion requested now would keep."""
+    return deletion.describe_deletion(get_current_user())
+
+
+@blueprint.post("/account/deletion")
+@limit_failures_by_caller
+@endpoint(*Role, status=HTTPStatus.ACCEPTED)
+def request_deletion(json: DeletionRequest) -> DeletionTermsResponse:
+    """Block sign-in, revoke every session, cancel mandates and schedule the erasure."""
+    user = get_current_user()
+    deletion.request_deletion(user, json.password)
+    return deletion.describe_deletion(user)
+
+
+@blueprint.get("/account/retained-contracts")
+@endpoint(Role.CONTRACTOR, Role.CLIENT)
+def list_retained_contracts(query: PageQuery) -> Page[RetainedContractResponse]:
+    """List the records of the caller's contracts whose other party deleted their account."""
+    records = select_retained_contracts(get_current_user())
+    return fetch_page(Page[RetainedContractResponse], records, query, RetainedContract.created_at)

@@ -1,6 +1,11 @@
+import uuid
+from datetime import datetime
+
+from plomada.account.models import DataExportState
 from plomada.auth.schemas import NewPassword, Password
+from plomada.contracts.snapshots import ContractSnapshot
 from plomada.core.fields import Email, Name, Phone
-from plomada.core.schemas import RequestSchema
+from plomada.core.schemas import RequestSchema, ResponseSchema
 
 
 class ProfileRequest(RequestSchema):
@@ -16,3 +21,29 @@ class EmailChangeRequest(RequestSchema):
 class PasswordChangeRequest(RequestSchema):
     password: Password
     new_password: NewPassword
+
+
+class DeletionRequest(RequestSchema):
+    password: Password
+
+
+class DeletionTermsResponse(ResponseSchema):
+    """What a deletion requested now keeps, and the time by which it erases the rest."""
+
+    completes_by: datetime
+    retained_contract_count: int
+    retention_years: int
+
+
+class RetainedContractResponse(ResponseSchema):
+    id: uuid.UUID
+    snapshot: ContractSnapshot
+    created_at: datetime
+    expires_at: datetime
+
+
+class DataExportResponse(ResponseSchema):
+    id: uuid.UUID
+    state: DataExportState
+    file_name: str
+    url: str | None
