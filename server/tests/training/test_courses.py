@@ -6,7 +6,7 @@ from tests.training.factories import create_course, create_lesson
 
 
 def list_done_lesson_ids(contractor):
-    return contractor.get("/lesson-progress").json["doneLessonIds"]
+    return [item["id"] for item in contractor.get("/lesson-progress").json["items"]]
 
 
 def mark_lesson(contractor, lesson_id, is_done=True):

@@ -36,9 +36,10 @@ def get_lesson(lesson_id: uuid.UUID) -> LessonResponse:
 
 @blueprint.get("/lesson-progress")
 @endpoint(Role.CONTRACTOR)
-def get_lesson_progress() -> LessonProgressResponse:
-    """List the lessons that the caller has done, oldest first."""
-    return LessonProgressResponse(done_lesson_ids=service.list_done_lesson_ids(get_current_user()))
+def list_lesson_progress() -> Page[LessonProgressResponse]:
+    """List the lessons that the caller has done, the latest first."""
+    lessons = service.list_done_lessons(get_current_user())
+    return Page[LessonProgressResponse].model_validate({"items": lessons, "next_cursor": None})
 
 
 @blueprint.put("/lessons/<uuid:lesson_id>/progress")

@@ -42,7 +42,11 @@ class LessonProgressRequest(RequestSchema):
 
 
 class LessonProgressResponse(ResponseSchema):
-    done_lesson_ids: list[uuid.UUID]
+    """`id` and `title` are the lesson's."""
+
+    id: uuid.UUID
+    title: str
+    is_done: bool = True
 
 
 class LessonSummaryResponse(ResponseSchema):

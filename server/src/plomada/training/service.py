@@ -24,10 +24,11 @@ def get_published_lesson(lesson_id: uuid.UUID) -> Lesson:
     return get_one(select(Lesson).where(Lesson.id == lesson_id, Lesson.is_published))
 
 
-def list_done_lesson_ids(user: User) -> list[uuid.UUID]:
-    """Return the IDs in the order in which `user` finished the lessons."""
-    lesson_ids = select(LessonProgress.lesson_id).where(LessonProgress.user_id == user.id)
-    return list(db.session.scalars(lesson_ids.order_by(LessonProgress.done_at)))
+def list_done_lessons(user: User) -> list[Lesson]:
+    """Return the published lessons that `user` has done, the latest first."""
+    lessons = select(Lesson).where(Lesson.is_published).join(LessonProgress)
+    done_lessons = lessons.filter_by(user_id=user.id).order_by(LessonProgress.done_at.desc())
+    return list(db.session.scalars(done_lessons))
 
 
 def set_lesson_progress(user: User, lesson_id: uuid.UUID, *, is_done: bool) -> None:
