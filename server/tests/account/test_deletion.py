@@ -36,7 +36,9 @@ def is_stored(user_id):
 def collection_in_flight(project, member):
     contract = create_contract(project)
     milestone, mandate = contract.milestones[0], create_mandate(contract, member.user)
-    return save_record(PaymentAttempt(milestone=milestone, mandate=mandate, amount=milestone.amount))
+    return save_record(
+        PaymentAttempt(milestone=milestone, mandate=mandate, amount=milestone.amount)
+    )
 
 
 def test_request_needs_the_password(contractor):

@@ -6,10 +6,16 @@ from flask import Blueprint
 from plomada.account import credentials, deletion, exports
 from plomada.account.models import RetainedContract
 from plomada.account.retention import select_retained_contracts
+from plomada.account.schemas import (
+    DataExportResponse,
+    DeletionRequest,
+    DeletionTermsResponse,
+    EmailChangeRequest,
+    PasswordChangeRequest,
+    ProfileRequest,
+    RetainedContractResponse,
+)
 from plomada.account.tasks import build_data_export
-from plomada.core.pagination import Page, PageQuery, fetch_page
-from plomada.core.tasks import enqueue_task
-from plomada.account.schemas import DataExportResponse, DeletionRequest, DeletionTermsResponse, RetainedContractResponse, EmailChangeRequest, PasswordChangeRequest, ProfileRequest
 from plomada.auth.context import get_current_user
 from plomada.auth.models import Role
 from plomada.auth.rate_limits import limit_failures_by_caller, limit_mail_by_caller
@@ -18,6 +24,8 @@ from plomada.auth.schemas import SessionResponse, UserResponse
 from plomada.auth.sessions import start_session
 from plomada.core.database import assign_fields
 from plomada.core.endpoint import endpoint
+from plomada.core.pagination import Page, PageQuery, fetch_page
+from plomada.core.tasks import enqueue_task
 
 blueprint = Blueprint("account", __name__)
 
