@@ -36,7 +36,7 @@ def parties(app):
         contractor.post("/account/exports"),
         client.post("/account/exports"),
         contractor.post("/money-exports", {"period": "this_year"}),
-        contractor.post(f"/budgets/{approved_budget_id}/pdfs", {}),
+        contractor.post(f"/budgets/{approved_budget_id}/pdfs", {"language": "en"}),
     ]
     assert [response.json for response in responses if response.status_code >= 400] == []
     return contractor, client

@@ -1,5 +1,39 @@
 // Generated from server/openapi.json by `npm run generate`.
 export interface paths {
+    "/api/v1/account/deletion": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Block sign-in, revoke every session, cancel mandates and schedule the erasure. */
+        post: operations["request_deletion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/account/deletion-terms": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Say what a deletion requested now would keep. */
+        get: operations["get_deletion_terms"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/v1/account/email": {
         parameters: {
             query?: never;
@@ -10,6 +44,40 @@ export interface paths {
         get?: never;
         /** Change the e-mail address, and send a confirmation code to the new one. */
         put: operations["change_email"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/account/exports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Start packing the caller's data into a ZIP file. */
+        post: operations["create_data_export"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/account/exports/{export_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an export's state, and its download URL once it is ready. */
+        get: operations["get_data_export"];
+        put?: never;
         post?: never;
         delete?: never;
         options?: never;
@@ -44,6 +112,23 @@ export interface paths {
         get?: never;
         /** Replace the caller's name and phone. */
         put: operations["update_profile"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/v1/account/retained-contracts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the records of the caller's contracts whose other party deleted their account. */
+        get: operations["list_retained_contracts"];
+        put?: never;
         post?: never;
         delete?: never;
         options?: never;
@@ -489,8 +574,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List the lessons that the caller has done, oldest first. */
-        get: operations["get_lesson_progress"];
+        /** List the lessons that the caller has done, the latest first. */
+        get: operations["list_lesson_progress"];
         put?: never;
         post?: never;
         delete?: never;
@@ -1950,6 +2035,39 @@ export interface components {
             /** Total */
             total: string;
         };
+        /** ContractSnapshot */
+        ContractSnapshot: {
+            /** Budgets */
+            budgets: components["schemas"]["SnapshotBudget"][];
+            /** Clientname */
+            clientName: string;
+            /** Companyaddress */
+            companyAddress: string | null;
+            /** Companyname */
+            companyName: string;
+            /** Companytaxid */
+            companyTaxId: string | null;
+            /**
+             * Contractid
+             * Format: uuid
+             */
+            contractId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Milestones */
+            milestones: components["schemas"]["MilestoneRecord"][];
+            /** Projectaddress */
+            projectAddress: string;
+            /** Projectname */
+            projectName: string;
+            /** Terms */
+            terms: string;
+            /** Total */
+            total: string;
+        };
         /**
          * CostPlanResponse
          * @description Sums over the approved budget and change orders, excluding VAT.
@@ -2017,6 +2135,24 @@ export interface components {
             receivables: components["schemas"]["Receivables"];
             totals: components["schemas"]["MoneyTotals"];
         };
+        /** DataExportResponse */
+        DataExportResponse: {
+            /** Filename */
+            fileName: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            state: components["schemas"]["DataExportState"];
+            /** Url */
+            url: string | null;
+        };
+        /**
+         * DataExportState
+         * @enum {string}
+         */
+        DataExportState: "pending" | "ready" | "failed";
         /** DateRange */
         DateRange: {
             /**
@@ -2035,6 +2171,26 @@ export interface components {
          * @enum {string}
          */
         DecimalMark: "comma" | "point";
+        /** DeletionRequest */
+        DeletionRequest: {
+            /** Password */
+            password: string;
+        };
+        /**
+         * DeletionTermsResponse
+         * @description What a deletion requested now keeps, and the time by which it erases the rest.
+         */
+        DeletionTermsResponse: {
+            /**
+             * Completesby
+             * Format: date-time
+             */
+            completesBy: string;
+            /** Retainedcontractcount */
+            retainedContractCount: number;
+            /** Retentionyears */
+            retentionYears: number;
+        };
         /**
          * DiscountScale
          * @enum {string}
@@ -2412,15 +2568,35 @@ export interface components {
             /** Lessonids */
             lessonIds: string[];
         };
+        /** LessonProgressPage */
+        LessonProgressPage: {
+            /** Items */
+            items: components["schemas"]["LessonProgressResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** LessonProgressRequest */
         LessonProgressRequest: {
             /** Isdone */
             isDone: boolean;
         };
-        /** LessonProgressResponse */
+        /**
+         * LessonProgressResponse
+         * @description `id` and `title` are the lesson's.
+         */
         LessonProgressResponse: {
-            /** Donelessonids */
-            doneLessonIds: string[];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Isdone
+             * @default true
+             */
+            isDone: boolean;
+            /** Title */
+            title: string;
         };
         /** LessonPublicationRequest */
         LessonPublicationRequest: {
@@ -2610,6 +2786,32 @@ export interface components {
         MilestonePlanRequest: {
             /** Milestones */
             milestones: components["schemas"]["MilestoneRequest"][];
+        };
+        /** MilestoneRecord */
+        MilestoneRecord: {
+            /** Amount */
+            amount: string;
+            /** Balance */
+            balance: string;
+            /** Events */
+            events: components["schemas"]["MilestoneEventResponse"][];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Paidamount */
+            paidAmount: string;
+            /** Payments */
+            payments: components["schemas"]["PaymentResponse"][];
+            state: components["schemas"]["MilestoneState"];
+            /**
+             * Statechangedat
+             * Format: date-time
+             */
+            stateChangedAt: string;
+            /** Title */
+            title: string;
         };
         /** MilestoneRequest */
         MilestoneRequest: {
@@ -3775,6 +3977,32 @@ export interface components {
             /** Email */
             email: string;
         };
+        /** RetainedContractPage */
+        RetainedContractPage: {
+            /** Items */
+            items: components["schemas"]["RetainedContractResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** RetainedContractResponse */
+        RetainedContractResponse: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            snapshot: components["schemas"]["ContractSnapshot"];
+        };
         /**
          * Role
          * @enum {string}
@@ -3830,6 +4058,43 @@ export interface components {
             /** Token */
             token: string;
             user: components["schemas"]["UserResponse"];
+        };
+        /** SnapshotBudget */
+        SnapshotBudget: {
+            approvalChannel: components["schemas"]["ApprovalChannel"] | null;
+            /** Approvedat */
+            approvedAt: string | null;
+            /** Approvername */
+            approverName: string | null;
+            kind: components["schemas"]["BudgetKind"];
+            /** Lines */
+            lines: components["schemas"]["SnapshotLine"][];
+            /** Subtotal */
+            subtotal: string;
+            /** Title */
+            title: string;
+            /** Total */
+            total: string;
+            /** Vattotal */
+            vatTotal: string;
+            /** Version */
+            version: number;
+        };
+        /** SnapshotLine */
+        SnapshotLine: {
+            /** Chapter */
+            chapter: string | null;
+            /** Description */
+            description: string;
+            /** Discountpct */
+            discountPct: string;
+            /** Qty */
+            qty: string;
+            unit: components["schemas"]["Unit"];
+            /** Unitprice */
+            unitPrice: string;
+            /** Vatpct */
+            vatPct: string;
         };
         /** SupplierNameResponse */
         SupplierNameResponse: {
@@ -3950,6 +4215,68 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    request_deletion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeletionRequest"];
+            };
+        };
+        responses: {
+            /** @description Accepted */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeletionTermsResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_deletion_terms: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeletionTermsResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     change_email: {
         parameters: {
             query?: never;
@@ -3970,6 +4297,66 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_data_export: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Accepted */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DataExportResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_data_export: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                export_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DataExportResponse"];
                 };
             };
             /** @description Unprocessable Content */
@@ -4036,6 +4423,38 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description Unprocessable Content */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_retained_contracts: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RetainedContractPage"];
                 };
             };
             /** @description Unprocessable Content */
@@ -5040,7 +5459,7 @@ export interface operations {
             };
         };
     };
-    get_lesson_progress: {
+    list_lesson_progress: {
         parameters: {
             query?: never;
             header?: never;
@@ -5055,7 +5474,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["LessonProgressResponse"];
+                    "application/json": components["schemas"]["LessonProgressPage"];
                 };
             };
             /** @description Unprocessable Content */

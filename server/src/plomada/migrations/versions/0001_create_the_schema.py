@@ -45,6 +45,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_catalogue_imports")),
     )
     op.create_table(
+        "retained_contracts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_retained_contracts")),
+    )
+    op.create_index(
+        op.f("ix_retained_contracts_expires_at"), "retained_contracts", ["expires_at"], unique=False
+    )
+    op.create_table(
         "search_words",
         sa.Column("word", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
@@ -145,6 +156,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("import_id", "line", name=op.f("pk_catalogue_import_rows")),
     )
     op.create_table(
+        "data_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "ready", "failed", name="dataexportstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_data_exports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_data_exports")),
+    )
+    op.create_index(op.f("ix_data_exports_user_id"), "data_exports", ["user_id"], unique=False)
+    op.create_table(
         "email_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -202,6 +231,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_attached"),
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "retained_contract_readers",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["record_id"],
+            ["retained_contracts.id"],
+            name=op.f("fk_retained_contract_readers_record_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_retained_contract_readers_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "record_id", name=op.f("pk_retained_contract_readers")),
+    )
     op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -515,6 +562,17 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_lesson_progress_lesson_id"), "lesson_progress", ["lesson_id"], unique=False
+    )
+    op.create_table(
+        "pending_anonymizations",
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"],
+            ["clients.id"],
+            name=op.f("fk_pending_anonymizations_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("client_id", name=op.f("pk_pending_anonymizations")),
     )
     op.create_table(
         "projects",
@@ -1222,6 +1280,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_projects_company_id_created_at"), table_name="projects")
     op.drop_index(op.f("ix_projects_client_id"), table_name="projects")
     op.drop_table("projects")
+    op.drop_table("pending_anonymizations")
     op.drop_index(op.f("ix_lesson_progress_lesson_id"), table_name="lesson_progress")
     op.drop_table("lesson_progress")
     op.drop_table("lesson_images")
@@ -1247,12 +1306,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_uploads_requested_at"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
+    op.drop_table("retained_contract_readers")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_index(
         op.f("ix_media_created_at"), table_name="media", postgresql_where=sa.text("NOT is_attached")
     )
     op.drop_table("media")
     op.drop_table("email_codes")
+    op.drop_index(op.f("ix_data_exports_user_id"), table_name="data_exports")
+    op.drop_table("data_exports")
     op.drop_table("catalogue_import_rows")
     op.drop_table("users")
     op.drop_table("unpublished_tasks")
@@ -1264,4 +1326,6 @@ def downgrade() -> None:
         postgresql_ops={"word": "gist_trgm_ops"},
     )
     op.drop_table("search_words")
+    op.drop_index(op.f("ix_retained_contracts_expires_at"), table_name="retained_contracts")
+    op.drop_table("retained_contracts")
     op.drop_table("catalogue_imports")
