@@ -1,1 +1,37 @@
-export const companies = {};
+export const companies = {
+  title: 'Company profile',
+  subtitle: 'Shown on every budget',
+  saved: 'Company profile saved',
+  sections: {
+    identity: 'Your company',
+    money: 'Prices and payments',
+    documents: 'Budgets and contracts',
+  },
+  logo: 'Logo',
+  name: 'Company name',
+  defaultVat: 'Default VAT',
+  defaultVatHint: 'New budget lines start with this rate.',
+  timeZone: 'Time zone',
+  timeZoneHint: 'It decides where each day and month begins.',
+  timeZones: { mainland: 'Mainland Spain', canaries: 'Canary Islands' },
+  details: {
+    taxId: { label: 'Tax ID', placeholder: 'NIF, NIE or CIF' },
+    address: {
+      label: 'Address',
+      placeholder: 'Street, number, postcode and town',
+    },
+    phone: { label: 'Phone', placeholder: 'Where clients call you' },
+    iban: { label: 'IBAN', placeholder: 'Where clients send transfers' },
+    terms: {
+      label: 'Terms',
+      placeholder: 'What is included, how extras are agreed, your guarantee…',
+    },
+  },
+  sentBudgetsHint:
+    'Budgets that you already sent keep the details they were sent with.',
+  missing: {
+    title: 'Complete your company details',
+    subtitle: 'Your client will see them. You only enter them once.',
+    save: 'Save and continue',
+  },
+};

@@ -1,3 +1,89 @@
 import type { estimates as english } from '../en/estimates';
 
-export const estimates: typeof english = {};
+export const estimates: typeof english = {
+  title: 'Plantillas',
+  count_one: '{{count}} plantilla',
+  count_other: '{{count}} plantillas',
+  lineCount_one: '{{count}} línea',
+  lineCount_other: '{{count}} líneas',
+  search: 'Buscar plantillas',
+  example: 'Ejemplo',
+  new: 'Nueva plantilla',
+  create: 'Crear plantilla',
+  name: 'Nombre',
+  namePlaceholder: 'Baño con plato de ducha',
+  area: 'Superficie',
+  noChapter: 'General',
+  perM2: 'Por m²',
+  fixed: 'Fijo',
+  saved: 'Plantilla guardada',
+  usageHint:
+    'En un presupuesto, toca «Empezar con una plantilla» y escribe la superficie.',
+  empty: {
+    title: 'Presupuesta en un minuto',
+    message:
+      'Guarda una vez las líneas de una obra típica y úsalas con cualquier superficie.',
+  },
+  editor: {
+    subtitle: 'Plantilla · precios sin IVA',
+    exampleNotice:
+      'Estos precios son solo un ejemplo. Toca una línea para poner los tuyos.',
+    addProduct: 'Añadir del catálogo',
+    addLine: 'Línea libre',
+    pickerHint: 'Los m² se indican por m² de suelo',
+    emptyTitle: 'Aún no hay líneas',
+    emptyMessage:
+      'Añade los trabajos y materiales que siempre lleva este tipo de obra.',
+    perM2: 'por m²',
+    fixed: 'fijo',
+    lineLimit: 'Una plantilla admite hasta {{limit}} líneas.',
+    rename: 'Cambiar el nombre',
+    duplicate: 'Duplicar',
+    copyName: '{{name}} (copia)',
+    deleteQuestion: '¿Eliminar esta plantilla?',
+    deleteMessage: 'Los presupuestos que empezaron con ella no cambian.',
+    deleted: 'Plantilla eliminada',
+  },
+  line: {
+    new: 'Nueva línea',
+    edit: 'Editar línea',
+    description: 'Descripción',
+    chapter: 'Capítulo',
+    chapterPlaceholder: 'Alicatado',
+    basis: 'Cómo se mide',
+    scales: 'Según la superficie',
+    staysFixed: 'Siempre igual',
+    quantityPerM2: 'Cantidad por m²',
+    quantity: 'Cantidad',
+    unit: 'Unidad',
+    unitPrice: 'Precio unitario',
+    unitCost: 'Tu coste',
+    save: 'Guardar línea',
+    moveUp: 'Subir',
+    moveDown: 'Bajar',
+    delete: 'Eliminar línea',
+    deleted: 'Línea eliminada',
+  },
+  apply: {
+    title: 'Empezar con una plantilla',
+    empty:
+      'Aún no tienes plantillas. Crea una en Más, o guarda un presupuesto como plantilla.',
+    exampleHint: 'Precios de ejemplo. Revísalos antes de enviar.',
+    areaHint: 'Los metros de suelo de la obra.',
+    areaTooLarge:
+      'Con esta superficie, una cantidad no cabe en un presupuesto.',
+    vat: 'IVA {{rate}}',
+    total: 'Total',
+    add_one: 'Añadir {{count}} línea',
+    add_other: 'Añadir {{count}} líneas',
+    chooseAnother: 'Elegir otra plantilla',
+  },
+  saveAs: {
+    title: 'Guardar como plantilla',
+    subtitle: 'Reutiliza estas líneas en una obra de cualquier tamaño.',
+    area: 'Superficie de esta obra',
+    areaHint:
+      'Las líneas medidas crecerán con la superficie. Las unidades y partidas alzadas quedan fijas.',
+    save: 'Guardar plantilla',
+  },
+};

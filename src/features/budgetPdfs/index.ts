@@ -1,0 +1,1 @@
+export { ExportPdfSheet } from './components/ExportPdfSheet';
