@@ -1,7 +1,5 @@
+export { ContractTab } from './components/ContractTab';
+export { MilestoneApprovalCard } from './components/MilestoneApprovalCard';
+export { PortalMilestonesTab } from './components/PortalMilestonesTab';
+export { useContract } from './hooks/useContract';
 export { contractsScreens } from './routes';
-export const ContractTab = (_props: { projectId: string }) => null;
-export const PortalMilestonesTab = (_props: { projectId: string }) => null;
-export const MilestoneApprovalCard = (_props: {
-  projectId: string;
-  milestoneId: string;
-}) => null;

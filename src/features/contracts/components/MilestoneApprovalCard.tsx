@@ -1,0 +1,57 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatMoney, formatRelativeDay } from '@/shared/i18n/format';
+import { useStackNavigation } from '@/shared/navigation';
+import { Card, QueryView, Row, RowsSkeleton, Text } from '@/shared/ui';
+import { hasAction } from '../domain/milestones';
+import { useContract } from '../hooks/useContract';
+import { ClientActions } from './ClientActions';
+
+type Props = { projectId: string; milestoneId: string };
+
+/** A requested milestone with the client's answers. Renders nothing once it is approved. */
+export function MilestoneApprovalCard({ projectId, milestoneId }: Props) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <QueryView
+      query={useContract(projectId)}
+      skeleton={<RowsSkeleton count={1} />}
+      isInline
+    >
+      {contract => {
+        const milestone = contract?.milestones.find(
+          ({ id }) => id === milestoneId,
+        );
+        if (!contract || !milestone || !hasAction(milestone, 'approve')) {
+          return null;
+        }
+        const stateName = t(`contracts.states.${milestone.state}`);
+        return (
+          <Card isFlush>
+            <Row
+              icon={HandCoins}
+              tone="warning"
+              title={milestone.title}
+              caption={`${stateName} ${formatRelativeDay(milestone.stateChangedAt)}`}
+              trailing={
+                <Text variant="label">{formatMoney(milestone.balance)}</Text>
+              }
+              onPress={() =>
+                navigation.navigate('Milestone', { projectId, milestoneId })
+              }
+            />
+            <View className="gap-2.5 px-4 pb-4">
+              <ClientActions
+                contract={contract}
+                milestone={milestone}
+                isCompact
+              />
+            </View>
+          </Card>
+        );
+      }}
+    </QueryView>
+  );
+}

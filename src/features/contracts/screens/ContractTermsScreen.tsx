@@ -1,0 +1,99 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDate, formatMoney } from '@/shared/i18n/format';
+import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
+import {
+  Card,
+  Header,
+  Row,
+  RowGroup,
+  Screen,
+  SectionTitle,
+  Text,
+} from '@/shared/ui';
+import type { Contract } from '../api';
+import { ContractQueryView } from '../components/ContractQueryView';
+import { Protections } from '../components/Protections';
+
+function BudgetRows({
+  contract: { projectId, budgets },
+}: {
+  contract: Contract;
+}) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <RowGroup>
+      {budgets.map(({ id, kind, version, title, total, approvedAt }) => (
+        <Row
+          key={id}
+          icon={kind === 'budget' ? FileText : FilePlus}
+          title={t(`contracts.terms.kinds.${kind}`, { number: version })}
+          caption={[
+            title,
+            approvedAt &&
+              t('contracts.terms.approvedOn', { date: formatDate(approvedAt) }),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={
+            <Text variant="label" isTabular>
+              {formatMoney(total)}
+            </Text>
+          }
+          onPress={() =>
+            navigation.navigate('Budget', { projectId, budgetId: id })
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function ContractTermsScreen({ route }: ScreenProps<'ContractTerms'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t('contracts.terms.title')} />}>
+      <ContractQueryView projectId={route.params.projectId}>
+        {contract => (
+          <>
+            <View className="gap-3 rounded-2xl bg-primary p-4">
+              <View>
+                <Text variant="overline" color="on-primary">
+                  {t('contracts.terms.total')}
+                </Text>
+                <Text
+                  variant="hero"
+                  color="on-primary"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                >
+                  {formatMoney(contract.total)}
+                </Text>
+              </View>
+              <Text color="on-primary">
+                {t('contracts.terms.parties', {
+                  company: contract.companyName,
+                  client: contract.clientName,
+                })}
+              </Text>
+            </View>
+            <BudgetRows contract={contract} />
+            <SectionTitle title={t('contracts.terms.protection')} />
+            <Protections />
+            {!!contract.terms && (
+              <>
+                <SectionTitle title={t('contracts.terms.companyTerms')} />
+                <Card>
+                  <Text selectable>{contract.terms}</Text>
+                </Card>
+              </>
+            )}
+          </>
+        )}
+      </ContractQueryView>
+    </Screen>
+  );
+}
