@@ -1,5 +1,5 @@
 export { ContractTab } from './components/ContractTab';
 export { MilestoneApprovalCard } from './components/MilestoneApprovalCard';
 export { PortalMilestonesTab } from './components/PortalMilestonesTab';
-export { useContract } from './hooks/useContract';
+export { prefetchContract, useContract } from './hooks/useContract';
 export { contractsScreens } from './routes';

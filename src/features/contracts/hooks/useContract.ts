@@ -1,19 +1,42 @@
-import { useQuery } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  queryOptions,
+  useQuery,
+} from '@tanstack/react-query';
 import { queryKeys } from '@/shared/infrastructure/query';
+import { useIsPendingCreation } from '@/shared/infrastructure/queue';
 import { fetchContract, fetchContractBasis } from '../api';
 
-/** `data` is null if the project has no contract. */
-export function useContract(projectId: string) {
-  return useQuery({
+const EMPTY_BASIS = { approvedTotal: null, depositTotal: '0.00' };
+
+function getContractQuery(projectId: string) {
+  return queryOptions({
     queryKey: queryKeys.contracts.record(projectId),
     queryFn: () => fetchContract(projectId),
   });
 }
 
+export function prefetchContract(queryClient: QueryClient, projectId: string) {
+  return queryClient.prefetchQuery(getContractQuery(projectId));
+}
+
+/** `data` is null if the project has no contract, or is still in the write queue. */
+export function useContract(projectId: string) {
+  const isQueued = useIsPendingCreation(projectId);
+  return useQuery({
+    ...getContractQuery(projectId),
+    enabled: !isQueued,
+    placeholderData: isQueued ? null : undefined,
+  });
+}
+
 /** The approved total and the deposits from which a contract would be created. */
 export function useContractBasis(projectId: string) {
+  const isQueued = useIsPendingCreation(projectId);
   return useQuery({
     queryKey: [...queryKeys.contracts.all, 'basis', projectId],
     queryFn: () => fetchContractBasis(projectId),
+    enabled: !isQueued,
+    placeholderData: isQueued ? EMPTY_BASIS : undefined,
   });
 }
