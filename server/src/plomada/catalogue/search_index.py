@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, func, select, text
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from plomada.catalogue.models import Product, SearchWord
@@ -20,4 +20,3 @@ def refresh_search_index(product_filter: ColumnElement[bool]) -> None:
     index_search_words(product_filter)
     # Until autovacuum merges the index's pending entries, every search scans them all.
     db.session.execute(select(func.gin_clean_pending_list("ix_products_search_vector")))
-    db.session.execute(text(f"ANALYZE {Product.__tablename__}"))

@@ -3,6 +3,7 @@
 import re
 from decimal import Decimal
 from enum import StrEnum
+from functools import lru_cache
 
 
 class DecimalMark(StrEnum):
@@ -30,6 +31,7 @@ NUMBER_PATTERNS = {
 }
 
 
+@lru_cache(maxsize=4096)
 def parse_number(text: str, symbol: re.Pattern[str], mark: DecimalMark) -> Decimal | None:
     """Return the value of `text` without its `symbol`, or None if `mark` cannot explain it."""
     match = NUMBER_PATTERNS[mark].fullmatch(symbol.sub("", text))

@@ -114,7 +114,7 @@ class RowParser:
                 )
             )
         if DAMAGED_TEXT.search(" ".join(values.values())):
-            raise InvalidRowError(_("The row has damaged characters. Type its accents again."))
+            raise InvalidRowError(_("The row has damaged or hidden characters. Type it again."))
         for field, message in MISSING_VALUE_MESSAGES.items():
             if field not in values:
                 raise InvalidRowError(str(message))

@@ -7,6 +7,7 @@ from collections import Counter
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import islice
 from pathlib import Path
 from typing import NamedTuple
@@ -24,7 +25,7 @@ SAMPLE_ROW_COUNT = 50
 MIN_HEADING_COUNT = 2
 DELIMITERS = ";\t,|"
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
-INVISIBLE_CHARACTERS = re.compile("[\u200b-\u200f\ufeff\u00ad\x1a]")
+INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\ufeff\u00ad\x1a]")
 
 
 class Row(NamedTuple):
@@ -32,7 +33,8 @@ class Row(NamedTuple):
     cells: list[str]
 
 
-def clean_cell(text: str) -> str:
+@lru_cache(maxsize=1024)
+def _clean_cell(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text)).split())
 
 
@@ -65,7 +67,7 @@ class Table:
     def read_rows(self) -> Iterator[Row]:
         """Yield the rows below the header, without the copies of it that printed lists repeat."""
         for line, cells in _read_rows(self.path, self.encoding, self.delimiter):
-            cleaned_cells = [clean_cell(cell) for cell in cells]
+            cleaned_cells = [_clean_cell(cell) for cell in cells]
             if line >= self.first_line and any(cleaned_cells) and cleaned_cells != self.header:
                 yield Row(line, cleaned_cells)
 
@@ -123,7 +125,7 @@ def open_table(path: Path) -> Table:
     if len(cells) > MAX_COLUMN_COUNT:
         raise UnreadableFileError(_("The file has more than 200 columns."))
 
-    header = [clean_cell(cell) for cell in cells]
+    header = [_clean_cell(cell) for cell in cells]
     widths = Counter(len(row.cells) for row in samples[delimiter] if row.line >= line)
     width = max(len(header), widths.most_common(1)[0][0])
     if not heading_count and _has_number(header):
