@@ -1,3 +1,10 @@
+export type { Product } from './api';
+export { ProductImage } from './components/ProductImage';
+export { ProductPicker } from './components/ProductPicker';
+export { ProductRow } from './components/ProductRow';
+export type { ProductSelection } from './domain/selections';
+export { useProduct, useProducts } from './hooks/useProducts';
+export { useAllSuppliers } from './hooks/useSuppliers';
 export { catalogueScreens } from './routes';
-export const CatalogueScreen = () => null;
-export const OperatorSuppliersScreen = () => null;
+export { CatalogueScreen } from './screens/CatalogueScreen';
+export { OperatorSuppliersScreen } from './screens/OperatorSuppliersScreen';
