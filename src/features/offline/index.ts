@@ -1,3 +1,3 @@
+export { SyncBanner } from './components/SyncBanner';
 export { offlineScreens } from './routes';
-export const SyncBanner = () => null;
 export const OfflinePrefetch = () => null;

@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '@/shared/navigation';
+import { PendingWritesScreen } from './screens/PendingWritesScreen';
 
 declare module '@/shared/navigation' {
   interface StackRoutes {
@@ -6,4 +7,10 @@ declare module '@/shared/navigation' {
   }
 }
 
-export const offlineScreens: ScreenDefinition[] = [];
+export const offlineScreens: ScreenDefinition[] = [
+  {
+    name: 'PendingWrites',
+    component: PendingWritesScreen,
+    audiences: ['contractor', 'client', 'operator'],
+  },
+];

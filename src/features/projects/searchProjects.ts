@@ -14,7 +14,7 @@ export function isProjectOpen({ status }: { status: ProjectStatus }): boolean {
   return status !== 'finished' && status !== 'cancelled';
 }
 
-/** Returns the matching projects, open ones first and then newest first. */
+/** Returns the matching projects, by status and then newest first. */
 export function searchProjects(projects: Project[], query: string): Project[] {
   return projects
     .filter(({ name, clientName, address }) =>
@@ -22,7 +22,7 @@ export function searchProjects(projects: Project[], query: string): Project[] {
     )
     .sort(
       (a, b) =>
-        Number(isProjectOpen(b)) - Number(isProjectOpen(a)) ||
+        STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status) ||
         Date.parse(b.createdAt) - Date.parse(a.createdAt),
     );
 }

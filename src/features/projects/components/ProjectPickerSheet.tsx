@@ -4,7 +4,7 @@ import { mapQueryState } from '@/shared/infrastructure/query';
 import { PickerSheet, Row } from '@/shared/ui';
 import type { Project } from '../api';
 import { useProjects } from '../hooks/useProjects';
-import { searchProjects, STATUS_ORDER } from '../searchProjects';
+import { searchProjects } from '../searchProjects';
 import { ProjectStatusPill } from './ProjectStatusPill';
 
 type Props = {
@@ -12,12 +12,6 @@ type Props = {
   onPick: (project: Project) => void;
   onClose: () => void;
 };
-
-function searchInStatusOrder(projects: Project[], text: string): Project[] {
-  return searchProjects(projects, text).sort(
-    (a, b) => STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status),
-  );
-}
 
 export function ProjectPickerSheet({
   filter = () => true,
@@ -31,7 +25,7 @@ export function ProjectPickerSheet({
       query={mapQueryState(useProjects(), projects => projects.filter(filter))}
       searchPlaceholder={t('projects.search')}
       emptyMessage={t('projects.noneToChoose')}
-      searchItems={searchInStatusOrder}
+      searchItems={searchProjects}
       renderRow={project => (
         <Row
           key={project.id}

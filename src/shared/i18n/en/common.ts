@@ -69,13 +69,6 @@ export const common = {
     pending: 'Pending',
     refused: 'Not sent',
     uploadFailed: 'Upload failed',
-    offline: 'Offline · showing saved data',
-    offlineWithWrites_one: 'Offline · {{count}} change will be sent later',
-    offlineWithWrites_other: 'Offline · {{count}} changes will be sent later',
-    sending_one: 'Sending {{count}} change…',
-    sending_other: 'Sending {{count}} changes…',
-    needsUser_one: '{{count}} change could not be sent',
-    needsUser_other: '{{count}} changes could not be sent',
   },
   units: {
     ud: 'unit',

@@ -72,13 +72,6 @@ export const common: typeof english = {
     pending: 'Pendiente',
     refused: 'Sin enviar',
     uploadFailed: 'Error al subir',
-    offline: 'Sin conexión · datos guardados',
-    offlineWithWrites_one: 'Sin conexión · {{count}} cambio por enviar',
-    offlineWithWrites_other: 'Sin conexión · {{count}} cambios por enviar',
-    sending_one: 'Enviando {{count}} cambio…',
-    sending_other: 'Enviando {{count}} cambios…',
-    needsUser_one: 'No se ha podido enviar {{count}} cambio',
-    needsUser_other: 'No se han podido enviar {{count}} cambios',
   },
   units: {
     ud: 'ud.',

@@ -4,6 +4,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStore } from '@/shared/ports';
+import { isRefusal } from '../api';
 
 /** Change it when a cached response changes shape. The cache is then fetched again. */
 const CACHE_FORMAT_VERSION = '1';
@@ -13,11 +14,23 @@ export function getCacheKey(userId: string): string {
   return `cache/${userId}`;
 }
 
-/** Keeps the most recently updated queries that fit, each as its last successful result. */
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** Browsing the catalogue must not evict the contractor's own records. */
+function comparePriority(a: StoredQuery, b: StoredQuery): number {
+  const isCataloguePage = ({ queryKey }: StoredQuery) =>
+    Number(queryKey[0] === 'products');
+  return (
+    isCataloguePage(a) - isCataloguePage(b) ||
+    b.state.dataUpdatedAt - a.state.dataUpdatedAt
+  );
+}
+
+/** Keeps the queries that fit, each as its last successful result. */
 function serializeCache(client: PersistedClient): string {
   let remainingLength = MAX_CACHE_LENGTH;
   const queries = client.clientState.queries
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort(comparePriority)
     .filter(query => {
       const { length } = JSON.stringify(query);
       const doesFit = length <= remainingLength;
@@ -49,7 +62,8 @@ export function createPersistOptions(
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
-      shouldDehydrateQuery: query => query.state.data !== undefined,
+      shouldDehydrateQuery: ({ state }) =>
+        state.data !== undefined && !isRefusal(state.error),
       shouldDehydrateMutation: () => false,
     },
   };

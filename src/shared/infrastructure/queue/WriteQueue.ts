@@ -1,5 +1,9 @@
 import type { FileSystem } from '@/shared/ports';
-import { listDiscardedWrites, listRecordWrites } from './queueRules';
+import {
+  listDiscardedWrites,
+  listRecordWrites,
+  mergeWrites,
+} from './queueRules';
 import type { QueueStorage } from './queueStorage';
 import type { NewWrite, QueuedWrite } from './types';
 
@@ -35,11 +39,17 @@ export class WriteQueue {
     });
   }
 
-  /** Adds a write, or folds it into its record's last write if the server cannot have that one. */
+  /** Adds a write. It replaces those of its record's writes that the server cannot have applied. */
   enqueue(write: NewWrite): Promise<void> {
     return this.runExclusively(async () => {
-      const last = listRecordWrites(this.writes, write.record.id).at(-1);
-      if (!last || last.state === 'attempted' || last.operation === 'delete') {
+      const [replaced, ...laterWrites] = listRecordWrites(
+        this.writes,
+        write.record.id,
+      ).filter(
+        ({ state, operation }) =>
+          state !== 'attempted' && operation !== 'delete',
+      );
+      if (!replaced) {
         await this.save({
           ...write,
           ...UNSENT_STATE,
@@ -47,19 +57,14 @@ export class WriteQueue {
           createdAt: new Date().toISOString(),
           completedUploadIds: [],
         });
-      } else if (last.operation !== 'create') {
-        await this.save({ ...last, ...write, ...UNSENT_STATE });
-      } else if (write.operation === 'delete') {
-        await this.remove(listDiscardedWrites(this.writes, last));
+      } else if (
+        replaced.operation === 'create' &&
+        write.operation === 'delete'
+      ) {
+        await this.remove(listDiscardedWrites(this.writes, replaced));
       } else {
-        await this.save({
-          ...last,
-          ...write,
-          ...UNSENT_STATE,
-          operation: 'create',
-          target: last.target,
-          body: { ...last.body, ...write.body },
-        });
+        await this.save({ ...mergeWrites(replaced, write), ...UNSENT_STATE });
+        await this.remove(laterWrites);
       }
     });
   }

@@ -1,6 +1,6 @@
 export { QueueProvider, useWriteQueue } from './QueueProvider';
 export { listDiscardedWrites, needsUser } from './queueRules';
-export type { QueuedWrite } from './types';
+export type { QueuedTopic, QueuedWrite } from './types';
 export { useActiveUpload } from './uploadProgress';
 export * from './useQueuedQueries';
 export * from './useQueuedWrites';

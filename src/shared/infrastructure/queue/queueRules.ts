@@ -1,5 +1,5 @@
 /** Pure rules over the list of queued writes. */
-import type { QueuedWrite } from './types';
+import type { NewWrite, QueuedWrite } from './types';
 
 export function needsUser({ state }: QueuedWrite): boolean {
   return state === 'refused' || state === 'uploadFailed';
@@ -44,6 +44,15 @@ export function findNextUpload(writes: QueuedWrite[]) {
     .flatMap(write =>
       listPendingUploads(write).map(upload => ({ write, upload })),
     )[0];
+}
+
+/** Puts `edit` in the place of an unsent write. A create stays a create. */
+export function mergeWrites(unsent: QueuedWrite, edit: NewWrite): QueuedWrite {
+  const merged = { ...unsent, ...edit };
+  const { operation, target } = unsent;
+  return operation === 'create'
+    ? { ...merged, operation, target, body: { ...unsent.body, ...edit.body } }
+    : merged;
 }
 
 /** The writes that can never succeed once `write` is discarded, `write` included. */

@@ -1,5 +1,15 @@
 import type { Upload } from '../api';
-import type { Topic } from '../query';
+
+/** The records that can be written offline. Each is also a key of `queryKeys`. */
+export type QueuedTopic =
+  | 'budgets'
+  | 'clients'
+  | 'estimates'
+  | 'lessonProgress'
+  | 'messages'
+  | 'moneyEntries'
+  | 'projects'
+  | 'reports';
 
 export type WriteOperation = 'create' | 'update' | 'delete';
 
@@ -7,7 +17,7 @@ export type WriteOperation = 'create' | 'update' | 'delete';
 export type WriteTarget = { path: string } | { event: string };
 
 export type NewWrite = {
-  topic: Topic;
+  topic: QueuedTopic;
   operation: WriteOperation;
   /** The record as the screens show it until the server confirms the write. */
   record: { id: string };

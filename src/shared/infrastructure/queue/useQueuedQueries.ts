@@ -1,8 +1,9 @@
 /** Queries whose data shows the queued writes on top of the server's. */
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { queryKeys, type QueryState, type Topic } from '../query';
+import { queryKeys, type QueryState } from '../query';
 import { applyWrite, isPendingCreation, listRecordWrites } from './queueRules';
+import type { QueuedTopic } from './types';
 import { useQueueSelector, useTopicWrites } from './useQueuedWrites';
 
 /** Whether the record exists only in the queue, so that the server would answer 404 for it. */
@@ -16,7 +17,7 @@ export type QueuedListState<Item> = QueryState<Item[]> & {
 };
 
 export function useQueuedList<Item extends { id: string }>(
-  topic: Topic,
+  topic: QueuedTopic,
   projectId: string | null,
   fetchItems: () => Promise<Item[]>,
 ): QueuedListState<Item> {
@@ -41,7 +42,7 @@ export function useQueuedList<Item extends { id: string }>(
 }
 
 export function useQueuedRecord<Item extends { id: string }>(
-  topic: Topic,
+  topic: QueuedTopic,
   id: string,
   fetchItem: () => Promise<Item>,
 ): QueryState<Item> {

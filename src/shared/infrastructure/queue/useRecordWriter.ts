@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { i18n } from '@/shared/i18n';
 import { ApiError, type Upload } from '../api';
-import type { Topic } from '../query';
 import { useWriteQueue } from './QueueProvider';
-import type { WriteOperation, WriteTarget } from './types';
+import type { QueuedTopic, WriteOperation, WriteTarget } from './types';
 
 /** Describes how one kind of record is written through the queue. */
 export type QueuedResource<Item, Body> = {
-  topic: Topic;
+  topic: QueuedTopic;
   /** The body of both a create, which also gets `id`, and an update. */
   toBody: (item: Item) => Body;
   /** A create is a POST, an update a PUT and a delete a DELETE of the returned path. */
