@@ -43,7 +43,6 @@ export default defineConfig({
       env: serverEnvironment,
       url: `${API_URL}/api/v1/health`,
       timeout: 300_000,
-      stderr: 'ignore',
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
     },
     {
