@@ -1,9 +1,10 @@
 import uuid
+from datetime import datetime, timedelta
 
 import pytest
 from sqlalchemy import select
 
-from plomada.core.database import db
+from plomada.core.database import db, get_current_time
 from plomada.media.models import MediaPurpose
 from plomada.notifications.models import Notification
 from tests.media.factories import create_photo, list_stored_files
@@ -32,6 +33,28 @@ def test_publishing_sets_the_project_progress(contractor, project):
     publish_report(contractor, project, percentComplete=62)
 
     assert project.percent_complete == 62
+
+
+def test_older_report_that_arrives_late_keeps_the_newer_progress(contractor, project):
+    yesterday = get_current_time() - timedelta(days=1)
+    publish_report(contractor, project, percentComplete=70)
+
+    report = publish_report(
+        contractor, project, percentComplete=62, publishedAt=yesterday.isoformat()
+    ).json
+
+    assert datetime.fromisoformat(report["publishedAt"]) == yesterday
+    assert project.percent_complete == 70
+
+
+@pytest.mark.parametrize("clock_offset", [timedelta(hours=1), timedelta(days=-31)])
+def test_implausible_phone_time_is_replaced(contractor, project, clock_offset):
+    start_time = get_current_time()
+    phone_time = (start_time + clock_offset).isoformat()
+
+    report = publish_report(contractor, project, publishedAt=phone_time).json
+
+    assert start_time <= datetime.fromisoformat(report["publishedAt"]) <= get_current_time()
 
 
 @pytest.mark.parametrize(

@@ -1,2 +1,3 @@
+export { prefetchReports } from './api';
+export { ReportsTab } from './components/ReportsTab';
 export { reportsScreens } from './routes';
-export const ReportsTab = (_props: { projectId: string }) => null;

@@ -1,9 +1,18 @@
 import type { ScreenDefinition } from '@/shared/navigation';
+import { ReportComposerScreen } from './screens/ReportComposerScreen';
 
 declare module '@/shared/navigation' {
   interface StackRoutes {
-    ReportComposer: { projectId?: string };
+    /** `reportId` names a queued report to edit. */
+    ReportComposer: { projectId?: string; reportId?: string };
   }
 }
 
-export const reportsScreens: ScreenDefinition[] = [];
+export const reportsScreens: ScreenDefinition[] = [
+  {
+    name: 'ReportComposer',
+    component: ReportComposerScreen,
+    audiences: ['contractor'],
+    isModal: true,
+  },
+];

@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from plomada.core.fields import LongText
 from plomada.core.schemas import RequestSchema, ResponseSchema
@@ -16,6 +16,9 @@ class NewReportRequest(RequestSchema):
     text: LongText
     percent_complete: Annotated[int, Field(ge=0, le=100, strict=True)]
     media_ids: list[uuid.UUID] = Field(default_factory=list, max_length=MAX_MEDIA_COUNT)
+    published_at: AwareDatetime | None = Field(
+        default=None, description="When the user pressed Publish, if the phone queued the report."
+    )
 
 
 class ReportResponse(ResponseSchema):

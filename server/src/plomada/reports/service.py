@@ -1,6 +1,7 @@
 import textwrap
 import uuid
 from collections.abc import Iterable
+from datetime import datetime, timedelta
 
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
@@ -8,7 +9,7 @@ from sqlalchemy import Select, delete, func, select
 from sqlalchemy.orm import selectinload
 
 from plomada.auth.models import User
-from plomada.core.database import db, get_one
+from plomada.core.database import db, get_current_time, get_one
 from plomada.core.errors import InvalidInputError
 from plomada.core.idempotency import find_replayed_record
 from plomada.core.realtime import emit_to_project
@@ -21,6 +22,7 @@ from plomada.reports.models import Report, ReportMedia
 from plomada.reports.schemas import NewReportRequest
 
 NOTIFICATION_BODY_LENGTH = 140
+MAX_BACKDATING = timedelta(days=30)
 
 
 def select_reports(project: Project) -> Select[Report]:
@@ -44,11 +46,23 @@ def _attach_unused_media(user: User, media_ids: list[uuid.UUID]) -> list[Media]:
     return media_items
 
 
+def _resolve_publication_time(phone_time: datetime | None) -> datetime:
+    """Trust the phone's clock within limits, so that queued reports keep their day and order."""
+    now = get_current_time()
+    return phone_time if phone_time and now - MAX_BACKDATING <= phone_time <= now else now
+
+
+def _update_progress(project: Project) -> None:
+    percentages = select(Report.percent_complete).where(Report.project_id == project.id)
+    newest_first = percentages.order_by(Report.published_at.desc(), Report.id.desc())
+    project.percent_complete = db.session.scalar(newest_first.limit(1)) or 0
+
+
 def _notify_of_report(project: Project, report: Report) -> None:
     title = lazy_gettext(
         "%(project)s is %(percent)d%% complete",
         project=project.name,
-        percent=report.percent_complete,
+        percent=project.percent_complete,
     )
     summary = textwrap.shorten(report.text, NOTIFICATION_BODY_LENGTH, placeholder="…")
     body = summary or lazy_gettext("See the latest photos and videos of the work.")
@@ -62,12 +76,18 @@ def publish_report(project: Project, request: NewReportRequest) -> Report:
         raise InvalidInputError("empty_report", _("Write a few words or add a photo."), "text")
 
     media_items = _attach_unused_media(project.company.owner, request.media_ids)
-    report = Report(project_id=project.id, **request.model_dump(exclude={"media_ids"}))
+    report = Report(
+        id=request.id,
+        project_id=project.id,
+        text=request.text,
+        percent_complete=request.percent_complete,
+        published_at=_resolve_publication_time(request.published_at),
+    )
     db.session.add(report)
     db.session.flush()
     add_report_media(report, media_items)
 
-    project.percent_complete = report.percent_complete
+    _update_progress(project)
     emit_to_project(project.id, "report:published")
     _notify_of_report(project, report)
     return report
@@ -85,9 +105,7 @@ def delete_report(project: Project, report_id: uuid.UUID) -> None:
         )
     )
 
-    newest_first = select_reports(project).order_by(Report.published_at.desc(), Report.id.desc())
-    latest_report = db.session.scalar(newest_first.limit(1))
-    project.percent_complete = latest_report.percent_complete if latest_report else 0
+    _update_progress(project)
     emit_to_project(project.id, "report:deleted")
 
 

@@ -3141,6 +3141,12 @@ export interface components {
             mediaIds?: string[];
             /** Percentcomplete */
             percentComplete: number;
+            /**
+             * Publishedat
+             * @description When the user pressed Publish, if the phone queued the report.
+             * @default null
+             */
+            publishedAt?: string | null;
             /** Text */
             text: string;
         };
