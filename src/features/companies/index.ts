@@ -5,5 +5,5 @@ export {
   formatIban,
   listMissingDetails,
 } from './domain/companyDetails';
-export { useCompany } from './hooks/useCompany';
+export { prefetchCompany, useCompany } from './hooks/useCompany';
 export { companiesScreens } from './routes';

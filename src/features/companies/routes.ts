@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '@/shared/navigation';
+import { CompanyProfileScreen } from './screens/CompanyProfileScreen';
 
 declare module '@/shared/navigation' {
   interface StackRoutes {
@@ -6,4 +7,6 @@ declare module '@/shared/navigation' {
   }
 }
 
-export const companiesScreens: ScreenDefinition[] = [];
+export const companiesScreens: ScreenDefinition[] = [
+  { name: 'CompanyProfile', component: CompanyProfileScreen, audiences: ['contractor'], isModal: true },
+];

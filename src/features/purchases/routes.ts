@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '@/shared/navigation';
+import { PurchaseListScreen } from './screens/PurchaseListScreen';
 
 declare module '@/shared/navigation' {
   interface StackRoutes {
@@ -6,4 +7,6 @@ declare module '@/shared/navigation' {
   }
 }
 
-export const purchasesScreens: ScreenDefinition[] = [];
+export const purchasesScreens: ScreenDefinition[] = [
+  { name: 'PurchaseList', component: PurchaseListScreen, audiences: ['contractor'] },
+];

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/shared/infrastructure/query';
 import {
   type Company,
@@ -7,8 +7,14 @@ import {
   updateCompany,
 } from '../api';
 
+const companyQuery = { queryKey: queryKeys.company.all, queryFn: fetchCompany };
+
 export function useCompany() {
-  return useQuery({ queryKey: queryKeys.company.all, queryFn: fetchCompany });
+  return useQuery(companyQuery);
+}
+
+export function prefetchCompany(queryClient: QueryClient) {
+  return queryClient.prefetchQuery(companyQuery);
 }
 
 /** The returned function rejects on failure, so that the form shows the error. */

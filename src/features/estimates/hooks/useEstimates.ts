@@ -1,5 +1,6 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
-import { findInList } from '@/shared/infrastructure/query';
+import { findInList, queryKeys } from '@/shared/infrastructure/query';
 import { useQueuedList, useRecordWriter } from '@/shared/infrastructure/queue';
 import { type Estimate, estimateResource, fetchEstimates } from '../api';
 
@@ -7,6 +8,11 @@ type EstimateContent = Pick<Estimate, 'name' | 'lines'>;
 
 export function useEstimates() {
   return useQueuedList('estimates', null, fetchEstimates);
+}
+
+export function prefetchEstimates(queryClient: QueryClient) {
+  const queryKey = queryKeys.estimates.list();
+  return queryClient.prefetchQuery({ queryKey, queryFn: fetchEstimates });
 }
 
 export function useEstimate(estimateId: string) {

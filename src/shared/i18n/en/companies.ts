@@ -3,7 +3,6 @@ export const companies = {
   subtitle: 'Shown on every budget',
   saved: 'Company profile saved',
   sections: {
-    identity: 'Your company',
     money: 'Prices and payments',
     documents: 'Budgets and contracts',
   },

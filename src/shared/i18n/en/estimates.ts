@@ -11,7 +11,7 @@ export const estimates = {
   name: 'Name',
   namePlaceholder: 'Bathroom with walk-in shower',
   area: 'Area',
-  noChapter: 'General',
+  noChapter: 'Other lines',
   perM2: 'Per m²',
   fixed: 'Fixed',
   saved: 'Estimate saved',

@@ -5,7 +5,6 @@ export const companies: typeof english = {
   subtitle: 'Aparecen en cada presupuesto',
   saved: 'Datos de la empresa guardados',
   sections: {
-    identity: 'Tu empresa',
     money: 'Precios y cobros',
     documents: 'Presupuestos y contratos',
   },

@@ -60,7 +60,7 @@
       {% for chapter in document.chapters %}
       {% if chapter.name or loop.length > 1 or not has_line_prices %}
       <tr class="chapter">
-        <td class="description" colspan="{{ 2 + price_column_count }}">{{ loop.index }}. {{ chapter.name or _('General') }}</td>
+        <td class="description" colspan="{{ 2 + price_column_count }}">{{ loop.index }}. {{ chapter.name or (_('Other lines') if loop.length > 1 else _('All lines')) }}</td>
         <td>{{ format_money(chapter.subtotal) }}</td>
       </tr>
       {% endif %}
