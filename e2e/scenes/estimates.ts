@@ -11,7 +11,9 @@ const openProfile = (phone: Phone) => openFromMore(phone, 'company');
 async function registerWithoutEstimates() {
   const contractor = await registerContractor();
   const { items } = await contractor.get<Schemas['EstimatePage']>('/estimates');
-  await Promise.all(items.map(({ id }) => contractor.delete(`/estimates/${id}`)));
+  await Promise.all(
+    items.map(({ id }) => contractor.delete(`/estimates/${id}`)),
+  );
   return contractor;
 }
 
@@ -22,7 +24,8 @@ async function registerWithDraft() {
   return contractor;
 }
 
-const registerWithOrders = async () => (await createProjectToSupply()).contractor;
+const registerWithOrders = async () =>
+  (await createProjectToSupply()).contractor;
 
 async function openEditor(phone: Phone) {
   await openList(phone);
@@ -52,7 +55,11 @@ async function openPurchaseForm(phone: Phone) {
 
 export const estimatesScenes: Scene[] = [
   { name: 'estimates-list', account: 'contractor', open: openList },
-  { name: 'estimates-empty', account: registerWithoutEstimates, open: openList },
+  {
+    name: 'estimates-empty',
+    account: registerWithoutEstimates,
+    open: openList,
+  },
   { name: 'estimates-editor', account: 'contractor', open: openEditor },
   {
     name: 'estimates-editor-example',

@@ -8,5 +8,10 @@ declare module '@/shared/navigation' {
 }
 
 export const companiesScreens: ScreenDefinition[] = [
-  { name: 'CompanyProfile', component: CompanyProfileScreen, audiences: ['contractor'], isModal: true },
+  {
+    name: 'CompanyProfile',
+    component: CompanyProfileScreen,
+    audiences: ['contractor'],
+    isModal: true,
+  },
 ];

@@ -13,6 +13,14 @@ declare module '@/shared/navigation' {
 
 export const estimatesScreens: ScreenDefinition[] = [
   { name: 'Estimates', component: EstimatesScreen, audiences: ['contractor'] },
-  { name: 'EstimateEditor', component: EstimateEditorScreen, audiences: ['contractor'] },
-  { name: 'EstimateProducts', component: EstimateProductsScreen, audiences: ['contractor'] },
+  {
+    name: 'EstimateEditor',
+    component: EstimateEditorScreen,
+    audiences: ['contractor'],
+  },
+  {
+    name: 'EstimateProducts',
+    component: EstimateProductsScreen,
+    audiences: ['contractor'],
+  },
 ];

@@ -4,9 +4,12 @@ export type PurchaseItem = Schemas['PurchaseItemResponse'];
 export type SupplierOrder = Schemas['SupplierOrderResponse'];
 export type Purchase = Omit<Schemas['PurchaseRequest'], 'kind' | 'category'>;
 
-export async function fetchSupplierOrders(projectId: string): Promise<SupplierOrder[]> {
+export async function fetchSupplierOrders(
+  projectId: string,
+): Promise<SupplierOrder[]> {
   const path = { project_id: projectId };
-  return (await api.get('/projects/{project_id}/purchase-list', { path })).orders;
+  return (await api.get('/projects/{project_id}/purchase-list', { path }))
+    .orders;
 }
 
 export function recordPurchase(projectId: string, purchase: Purchase) {

@@ -8,5 +8,9 @@ declare module '@/shared/navigation' {
 }
 
 export const purchasesScreens: ScreenDefinition[] = [
-  { name: 'PurchaseList', component: PurchaseListScreen, audiences: ['contractor'] },
+  {
+    name: 'PurchaseList',
+    component: PurchaseListScreen,
+    audiences: ['contractor'],
+  },
 ];

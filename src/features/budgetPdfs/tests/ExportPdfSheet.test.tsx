@@ -3,15 +3,34 @@ import { renderScreen } from '@/testing';
 import { fetchRenderedPdf } from '../api';
 import { ExportPdfSheet } from '../components/ExportPdfSheet';
 
-const PENDING_PDF = { id: 'pdf', state: 'pending', fileName: 'Budget_v1.pdf', url: null };
-const READY_PDF = { ...PENDING_PDF, state: 'ready', url: 'http://files.test/pdf' };
+const PENDING_PDF = {
+  id: 'pdf',
+  state: 'pending',
+  fileName: 'Budget_v1.pdf',
+  url: null,
+};
+const READY_PDF = {
+  ...PENDING_PDF,
+  state: 'ready',
+  url: 'http://files.test/pdf',
+};
 const POLL_ROUTE = 'GET /budgets/budget/pdfs/pdf';
 
-async function renderSheet(requestedPdf: object, polledPdf: object = READY_PDF) {
+async function renderSheet(
+  requestedPdf: object,
+  polledPdf: object = READY_PDF,
+) {
   const onClose = jest.fn();
-  const result = await renderScreen(<ExportPdfSheet budgetId="budget" onClose={onClose} />, {
-    routes: { 'POST /budgets/budget/pdfs': requestedPdf, [POLL_ROUTE]: polledPdf },
-  });
+  const result = await renderScreen(
+    <ExportPdfSheet budgetId="budget" onClose={onClose} />,
+    {
+      routes: {
+        'POST /budgets/budget/pdfs': requestedPdf,
+        [POLL_ROUTE]: polledPdf,
+      },
+    },
+  );
+  await screen.findByText('Share PDF');
   return { ...result, onClose };
 }
 
@@ -38,7 +57,10 @@ test('the chosen language and price option are requested', async () => {
   fireEvent.press(getShareButton());
 
   await waitFor(() => expect(onClose).toHaveBeenCalled());
-  expect(requests.at(-1)?.body).toEqual({ language: 'es', hasLinePrices: false });
+  expect(requests.at(-1)?.body).toEqual({
+    language: 'es',
+    hasLinePrices: false,
+  });
 });
 
 test('a failed rendering is shown, and can be tried again', async () => {
@@ -46,7 +68,9 @@ test('a failed rendering is shown, and can be tried again', async () => {
 
   fireEvent.press(getShareButton());
 
-  expect(await screen.findByText('We could not create the PDF. Try again.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('We could not create the PDF. Try again.'),
+  ).toBeOnTheScreen();
   expect(getShareButton()).toBeEnabled();
 });
 

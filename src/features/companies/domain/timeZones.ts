@@ -11,6 +11,7 @@ export function listTimeZoneOptions(storedZone: string): Option<string>[] {
   const zones = new Set([...Object.keys(spanishLabels), storedZone, phoneZone]);
   return [...zones].map(zone => ({
     value: zone,
-    label: spanishLabels[zone] ?? zone.replace(/^.*\//, '').replaceAll('_', ' '),
+    label:
+      spanishLabels[zone] ?? zone.replace(/^.*\//, '').replaceAll('_', ' '),
   }));
 }

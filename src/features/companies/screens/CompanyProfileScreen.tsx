@@ -2,9 +2,21 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoField } from '@/features/media';
-import { FormChoiceField, FormDecimalField, FormScreen, FormTextField } from '@/shared/forms';
+import {
+  FormChoiceField,
+  FormDecimalField,
+  FormScreen,
+  FormTextField,
+} from '@/shared/forms';
 import { useStackNavigation } from '@/shared/navigation';
-import { Header, Notice, QueryView, Screen, SectionTitle, showToast } from '@/shared/ui';
+import {
+  Header,
+  Notice,
+  QueryView,
+  Screen,
+  SectionTitle,
+  showToast,
+} from '@/shared/ui';
 import type { Company } from '../api';
 import { CompanyDetailField } from '../components/CompanyDetailField';
 import { listTimeZoneOptions } from '../domain/timeZones';
@@ -32,7 +44,11 @@ function ProfileForm({ company }: { company: Company }) {
         control={form.control}
         name="logo"
         render={({ field }) => (
-          <PhotoField label={t('companies.logo')} value={field.value} onChange={field.onChange} />
+          <PhotoField
+            label={t('companies.logo')}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <FormTextField
@@ -44,8 +60,18 @@ function ProfileForm({ company }: { company: Company }) {
         nextField="taxId"
       />
       <View className="flex-row gap-3">
-        <CompanyDetailField form={form} name="taxId" nextField="phone" className="flex-1" />
-        <CompanyDetailField form={form} name="phone" nextField="address" className="flex-1" />
+        <CompanyDetailField
+          form={form}
+          name="taxId"
+          nextField="phone"
+          className="flex-1"
+        />
+        <CompanyDetailField
+          form={form}
+          name="phone"
+          nextField="address"
+          className="flex-1"
+        />
       </View>
       <CompanyDetailField form={form} name="address" nextField="iban" />
 

@@ -4,7 +4,8 @@ import { CompanyDetailsSheet } from '../components/CompanyDetailsSheet';
 import { CompanyProfileScreen } from '../screens/CompanyProfileScreen';
 import { buildCompany } from './factories';
 
-const findUpdate = (requests: StubRequest[]) => requests.find(({ route }) => route === 'PUT /company')?.body;
+const findUpdate = (requests: StubRequest[]) =>
+  requests.find(({ route }) => route === 'PUT /company')?.body;
 
 describe('the profile', () => {
   function renderProfile(updateResult: object = buildCompany()) {
@@ -16,7 +17,9 @@ describe('the profile', () => {
   test('shows the IBAN in groups of four', async () => {
     await renderProfile();
 
-    expect(await screen.findByLabelText('IBAN')).toHaveDisplayValue('ES91 2100 0418 4502 0005 1332');
+    expect(await screen.findByLabelText('IBAN')).toHaveDisplayValue(
+      'ES91 2100 0418 4502 0005 1332',
+    );
   });
 
   test('saves an emptied detail as null, and a VAT rate typed with a comma', async () => {
@@ -27,11 +30,16 @@ describe('the profile', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
     expect(await screen.findByText('Company profile saved')).toBeOnTheScreen();
-    expect(findUpdate(requests)).toMatchObject({ iban: null, defaultVatPct: '9.50' });
+    expect(findUpdate(requests)).toMatchObject({
+      iban: null,
+      defaultVatPct: '9.50',
+    });
   });
 
   test('shows a refused tax ID beside its field and keeps it', async () => {
-    await renderProfile(new StubFailure(422, { fieldErrors: { taxId: 'Wrong check digit.' } }));
+    await renderProfile(
+      new StubFailure(422, { fieldErrors: { taxId: 'Wrong check digit.' } }),
+    );
 
     fireEvent.changeText(await screen.findByLabelText('Tax ID'), 'B12345675');
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
@@ -56,8 +64,17 @@ describe('the missing details sheet', () => {
 
   async function renderSheet() {
     const result = await renderScreen(
-      <CompanyDetailsSheet requiredFields={['taxId', 'address']} onSaved={onSaved} onClose={jest.fn()} />,
-      { routes: { 'GET /company': buildCompany({ taxId: null, iban: null }), 'PUT /company': buildCompany() } },
+      <CompanyDetailsSheet
+        requiredFields={['taxId', 'address']}
+        onSaved={onSaved}
+        onClose={jest.fn()}
+      />,
+      {
+        routes: {
+          'GET /company': buildCompany({ taxId: null, iban: null }),
+          'PUT /company': buildCompany(),
+        },
+      },
     );
     await screen.findByLabelText('Tax ID');
     return result;
@@ -75,7 +92,9 @@ describe('the missing details sheet', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'Save and continue' }));
 
-    expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('This field is required.'),
+    ).toBeOnTheScreen();
     expect(onSaved).not.toHaveBeenCalled();
   });
 
@@ -86,6 +105,10 @@ describe('the missing details sheet', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save and continue' }));
 
     await waitFor(() => expect(onSaved).toHaveBeenCalled());
-    expect(findUpdate(requests)).toMatchObject({ taxId: 'B12345674', phone: '+34963000000', iban: null });
+    expect(findUpdate(requests)).toMatchObject({
+      taxId: 'B12345674',
+      phone: '+34963000000',
+      iban: null,
+    });
   });
 });

@@ -14,10 +14,17 @@ export function EditorRowView({ row, onPressLine }: Props) {
   if (row.type === 'chapter') {
     return (
       <View className="min-h-11 flex-row items-center gap-2 bg-muted px-4 py-2">
-        <Text variant="label" role="heading" numberOfLines={2} className="shrink">
+        <Text
+          variant="label"
+          role="heading"
+          numberOfLines={2}
+          className="shrink"
+        >
           {row.name ?? t('estimates.noChapter')}
         </Text>
-        <Text variant="caption">{t('estimates.lineCount', { count: row.lineCount })}</Text>
+        <Text variant="caption">
+          {t('estimates.lineCount', { count: row.lineCount })}
+        </Text>
       </View>
     );
   }
@@ -31,7 +38,12 @@ export function EditorRowView({ row, onPressLine }: Props) {
       icon={Hammer}
       tone="neutral"
       leading={
-        line.product ? <ProductImage url={line.product.imageUrl} className="h-10 w-10 rounded-xl" /> : undefined
+        line.product ? (
+          <ProductImage
+            url={line.product.imageUrl}
+            className="h-10 w-10 rounded-xl"
+          />
+        ) : undefined
       }
       title={line.description}
       caption={[calculation, line.supplierName].filter(Boolean).join('\n')}

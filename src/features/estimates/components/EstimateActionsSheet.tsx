@@ -45,7 +45,11 @@ export function EstimateActionsSheet({ estimate, onRename, onClose }: Props) {
       title={estimate.name}
       onClose={onClose}
       actions={[
-        { icon: Pencil, title: t('estimates.editor.rename'), onPress: onRename },
+        {
+          icon: Pencil,
+          title: t('estimates.editor.rename'),
+          onPress: onRename,
+        },
         {
           icon: Copy,
           title: t('estimates.editor.duplicate'),

@@ -11,8 +11,13 @@ type Props = { estimate: Estimate; onPress: () => void };
 export function EstimateCard({ estimate, onPress }: Props) {
   const { t } = useTranslation();
   const { id, name, lines, isExample } = estimate;
-  const chapterNames = groupByChapter(lines).flatMap(chapter => chapter.name ?? []);
-  const captionParts = [t('estimates.lineCount', { count: lines.length }), chapterNames.join(', ')];
+  const chapterNames = groupByChapter(lines).flatMap(
+    chapter => chapter.name ?? [],
+  );
+  const captionParts = [
+    t('estimates.lineCount', { count: lines.length }),
+    chapterNames.join(', '),
+  ];
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">

@@ -25,7 +25,11 @@ export function EstimateEditor({ estimate }: { estimate: Estimate }) {
         variant="rows"
         items={buildEditorRows(estimate.lines)}
         getItemType={row => row.type}
-        header={estimate.isExample && <Notice message={t('estimates.editor.exampleNotice')} />}
+        header={
+          estimate.isExample && (
+            <Notice message={t('estimates.editor.exampleNotice')} />
+          )
+        }
         empty={
           <EmptyState
             icon={ListPlus}
@@ -33,7 +37,9 @@ export function EstimateEditor({ estimate }: { estimate: Estimate }) {
             message={t('estimates.editor.emptyMessage')}
           />
         }
-        renderItem={row => <EditorRowView row={row} onPressLine={setOpenIndex} />}
+        renderItem={row => (
+          <EditorRowView row={row} onPressLine={setOpenIndex} />
+        )}
       />
       <BottomBar>
         <EstimateRates lines={estimate.lines} />
@@ -43,7 +49,11 @@ export function EstimateEditor({ estimate }: { estimate: Estimate }) {
             icon={Store}
             variant="secondary"
             className="shrink grow"
-            onPress={() => navigation.navigate('EstimateProducts', { estimateId: estimate.id })}
+            onPress={() =>
+              navigation.navigate('EstimateProducts', {
+                estimateId: estimate.id,
+              })
+            }
           />
           <Button
             label={t('estimates.editor.addLine')}

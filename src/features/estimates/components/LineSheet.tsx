@@ -5,7 +5,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormChoiceField, FormDecimalField, FormSheet, FormTextField } from '@/shared/forms';
+import {
+  FormChoiceField,
+  FormDecimalField,
+  FormSheet,
+  FormTextField,
+} from '@/shared/forms';
 import { FormUnitField } from '@/shared/forms/FormUnitField';
 import { formatUnit } from '@/shared/i18n/format';
 import { Button, IconButton } from '@/shared/ui';
@@ -51,7 +56,9 @@ function LineActions({
             variant="outlined"
             label={t(labelKey)}
             isDisabled={!canMove || otherIndex === undefined}
-            onPress={() => closeAfter(editor.swapLines(index, otherIndex ?? index))}
+            onPress={() =>
+              closeAfter(editor.swapLines(index, otherIndex ?? index))
+            }
           />
         );
       })}
@@ -73,11 +80,16 @@ export function LineSheet(props: Props) {
   const [line] = useState(estimate.lines[index]);
   const lastChapter = estimate.lines.at(-1)?.chapter ?? null;
   const controller = useLineForm(line, lastChapter, async savedLine => {
-    await (line ? editor.updateLine(index, savedLine) : editor.addLines([savedLine]));
+    await (line
+      ? editor.updateLine(index, savedLine)
+      : editor.addLines([savedLine]));
     onClose();
   });
   const { form } = controller;
-  const [unit, basis] = useWatch({ control: form.control, name: ['unit', 'basis'] });
+  const [unit, basis] = useWatch({
+    control: form.control,
+    name: ['unit', 'basis'],
+  });
 
   return (
     <FormSheet
@@ -107,7 +119,11 @@ export function LineSheet(props: Props) {
         <FormDecimalField
           form={form}
           name="qty"
-          label={t(basis === 'perM2' ? 'estimates.line.quantityPerM2' : 'estimates.line.quantity')}
+          label={t(
+            basis === 'perM2'
+              ? 'estimates.line.quantityPerM2'
+              : 'estimates.line.quantity',
+          )}
           suffix={formatUnit(unit)}
           nextField="unitPrice"
           className="flex-1"
@@ -121,7 +137,13 @@ export function LineSheet(props: Props) {
           className="flex-1"
         />
       </View>
-      {!line?.productId && <FormUnitField form={form} name="unit" label={t('estimates.line.unit')} />}
+      {!line?.productId && (
+        <FormUnitField
+          form={form}
+          name="unit"
+          label={t('estimates.line.unit')}
+        />
+      )}
       <View className="flex-row gap-3">
         <FormTextField
           form={form}
@@ -142,7 +164,9 @@ export function LineSheet(props: Props) {
           className="flex-1"
         />
       </View>
-      {line && <LineActions {...props} line={line} canMove={!controller.isDirty} />}
+      {line && (
+        <LineActions {...props} line={line} canMove={!controller.isDirty} />
+      )}
     </FormSheet>
   );
 }

@@ -3,7 +3,11 @@ import type { Product } from '@/features/catalogue';
 import { groupByChapter } from '@/shared/domain/chapters';
 import type { EstimateLine } from '../api';
 
-export function insertLine(lines: EstimateLine[], index: number, line: EstimateLine) {
+export function insertLine(
+  lines: EstimateLine[],
+  index: number,
+  line: EstimateLine,
+) {
   return [...lines.slice(0, index), line, ...lines.slice(index)];
 }
 
@@ -11,22 +15,40 @@ export function removeLine(lines: EstimateLine[], index: number) {
   return lines.filter((_line, position) => position !== index);
 }
 
-export function replaceLine(lines: EstimateLine[], index: number, line: EstimateLine) {
+export function replaceLine(
+  lines: EstimateLine[],
+  index: number,
+  line: EstimateLine,
+) {
   return insertLine(removeLine(lines, index), index, line);
 }
 
 /** The index of the line shown above (`step` -1) or below (1) in the same chapter, if any. */
-export function findNeighbourIndex(lines: EstimateLine[], index: number, step: -1 | 1) {
+export function findNeighbourIndex(
+  lines: EstimateLine[],
+  index: number,
+  step: -1 | 1,
+) {
   const chapterIndexes = lines.flatMap((line, position) =>
     line.chapter === lines[index]?.chapter ? [position] : [],
   );
   return chapterIndexes[chapterIndexes.indexOf(index) + step];
 }
 
-export function swapLines(lines: EstimateLine[], index: number, otherIndex: number) {
+export function swapLines(
+  lines: EstimateLine[],
+  index: number,
+  otherIndex: number,
+) {
   return lines.map(
     (line, position) =>
-      lines[position === index ? otherIndex : position === otherIndex ? index : position] ?? line,
+      lines[
+        position === index
+          ? otherIndex
+          : position === otherIndex
+            ? index
+            : position
+      ] ?? line,
   );
 }
 
@@ -68,9 +90,12 @@ export function buildEditorRows(lines: EstimateLine[]): EditorRow[] {
   );
   const hasHeadings = chapters.some(({ name }) => name !== null);
   return chapters.flatMap(({ name, lines: entries }): EditorRow[] => {
-    const lineRows = entries.map(
-      ({ line, index }): EditorRow => ({ id: `line/${index}`, type: 'line', line, index }),
-    );
+    const lineRows = entries.map(({ line, index }): EditorRow => ({
+      id: `line/${index}`,
+      type: 'line',
+      line,
+      index,
+    }));
     const id = `chapter/${name ?? ''}`;
     return hasHeadings
       ? [{ id, type: 'chapter', name, lineCount: entries.length }, ...lineRows]

@@ -4,7 +4,12 @@ import { formatDecimal } from '@/shared/i18n/format';
 import { ApiError, getErrorMessage } from '@/shared/infrastructure/api';
 import { showToast } from '@/shared/ui';
 import type { Estimate, EstimateLine } from '../api';
-import { insertLine, removeLine, replaceLine, swapLines } from '../domain/lines';
+import {
+  insertLine,
+  removeLine,
+  replaceLine,
+  swapLines,
+} from '../domain/lines';
 import { MAX_LINE_COUNT } from '../domain/schemas';
 import { useEstimateWriter } from './useEstimates';
 
@@ -22,17 +27,22 @@ export function useLineEditor(estimate: Estimate) {
     latestEstimateRef.current = estimate;
   });
 
-  async function changeLines(change: (lines: EstimateLine[]) => EstimateLine[]) {
+  async function changeLines(
+    change: (lines: EstimateLine[]) => EstimateLine[],
+  ) {
     const lines = change(latestEstimateRef.current.lines);
     if (lines.length > MAX_LINE_COUNT) {
       const limit = formatDecimal(MAX_LINE_COUNT);
-      throw new ApiError(null, { message: t('estimates.editor.lineLimit', { limit }) });
+      throw new ApiError(null, {
+        message: t('estimates.editor.lineLimit', { limit }),
+      });
     }
     await updateEstimate(latestEstimateRef.current, { lines });
   }
 
   return {
-    addLines: (newLines: EstimateLine[]) => changeLines(lines => [...lines, ...newLines]),
+    addLines: (newLines: EstimateLine[]) =>
+      changeLines(lines => [...lines, ...newLines]),
     updateLine: (index: number, line: EstimateLine) =>
       changeLines(lines => replaceLine(lines, index, line)),
     swapLines: (index: number, otherIndex: number) =>
@@ -40,7 +50,9 @@ export function useLineEditor(estimate: Estimate) {
     async deleteLine(index: number, line: EstimateLine) {
       await changeLines(lines => removeLine(lines, index));
       const restoreLine = () =>
-        void changeLines(lines => insertLine(lines, index, line)).catch(showErrorToast);
+        void changeLines(lines => insertLine(lines, index, line)).catch(
+          showErrorToast,
+        );
       showToast(t('estimates.line.deleted'), {
         action: { label: t('common.undo'), onPress: restoreLine },
       });

@@ -5,7 +5,12 @@ import { formatDecimalInput } from '@/shared/i18n/format';
 import type { EstimateLine } from '../api';
 import { lineSchema } from '../domain/schemas';
 
-const NO_PRODUCT = { productId: null, product: null, supplierName: null, cataloguePrice: null };
+const NO_PRODUCT = {
+  productId: null,
+  product: null,
+  supplierName: null,
+  cataloguePrice: null,
+};
 
 function toLineInput(line: EstimateLine): z.input<typeof lineSchema> {
   return {

@@ -34,7 +34,9 @@ export function EstimateEditorScreen({ route }: ScreenProps<'EstimateEditor'>) {
 
   return (
     <Screen header={header}>
-      <QueryView query={query}>{data => <EstimateEditor estimate={data} />}</QueryView>
+      <QueryView query={query}>
+        {data => <EstimateEditor estimate={data} />}
+      </QueryView>
       {estimate && openSheet === 'actions' && (
         <EstimateActionsSheet
           estimate={estimate}
@@ -47,7 +49,7 @@ export function EstimateEditorScreen({ route }: ScreenProps<'EstimateEditor'>) {
           title={t('estimates.editor.rename')}
           submitLabel={t('common.save')}
           label={t('estimates.name')}
- initialName={estimate.name}
+          initialName={estimate.name}
           onSubmit={name => updateEstimate(estimate, { name })}
           onClose={closeSheet}
         />

@@ -18,16 +18,19 @@ function EstimateProductPicker({ estimate }: { estimate: Estimate }) {
       subtitle={t('estimates.editor.pickerHint')}
       onClose={navigation.goBack}
       onDone={selections =>
-        addLines(selections.map(({ product, qty }) => toProductLine(product, qty, chapter))).then(
-          navigation.goBack,
-          showErrorToast,
-        )
+        addLines(
+          selections.map(({ product, qty }) =>
+            toProductLine(product, qty, chapter),
+          ),
+        ).then(navigation.goBack, showErrorToast)
       }
     />
   );
 }
 
-export function EstimateProductsScreen({ route }: ScreenProps<'EstimateProducts'>) {
+export function EstimateProductsScreen({
+  route,
+}: ScreenProps<'EstimateProducts'>) {
   const { t } = useTranslation();
   const query = useEstimate(route.params.estimateId);
   return query.data ? (

@@ -29,11 +29,16 @@ export function EstimatesScreen() {
   const { createEstimate } = useEstimateWriter();
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const openEstimate = ({ id }: Estimate) => navigation.navigate('EstimateEditor', { estimateId: id });
+  const openEstimate = ({ id }: Estimate) =>
+    navigation.navigate('EstimateEditor', { estimateId: id });
   const count = query.data?.length;
 
   const searchField = (
-    <SearchField value={searchText} onChange={setSearchText} placeholder={t('estimates.search')} />
+    <SearchField
+      value={searchText}
+      onChange={setSearchText}
+      placeholder={t('estimates.search')}
+    />
   );
   const usageHint = (
     <Text variant="caption" className="px-4 text-center">
@@ -66,21 +71,30 @@ export function EstimatesScreen() {
             footer={estimates.length > 0 && usageHint}
             empty={estimates.length > 0 ? <NoResults /> : emptyState}
             renderItem={estimate => (
-              <EstimateCard estimate={estimate} onPress={() => openEstimate(estimate)} />
+              <EstimateCard
+                estimate={estimate}
+                onPress={() => openEstimate(estimate)}
+              />
             )}
           />
         )}
       </QueryView>
       <BottomBar>
-        <Button label={t('estimates.new')} icon={Plus} onPress={() => setIsCreating(true)} />
+        <Button
+          label={t('estimates.new')}
+          icon={Plus}
+          onPress={() => setIsCreating(true)}
+        />
       </BottomBar>
       {isCreating && (
         <NameSheet
           title={t('estimates.new')}
           label={t('estimates.name')}
- placeholder={t('estimates.namePlaceholder')}
- submitLabel={t('estimates.create')}
-          onSubmit={async name => openEstimate(await createEstimate({ name, lines: [] }))}
+          placeholder={t('estimates.namePlaceholder')}
+          submitLabel={t('estimates.create')}
+          onSubmit={async name =>
+            openEstimate(await createEstimate({ name, lines: [] }))
+          }
           onClose={() => setIsCreating(false)}
         />
       )}

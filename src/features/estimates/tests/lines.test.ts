@@ -1,4 +1,8 @@
-import { buildEditorRows, findNeighbourIndex, swapLines } from '../domain/lines';
+import {
+  buildEditorRows,
+  findNeighbourIndex,
+  swapLines,
+} from '../domain/lines';
 import { buildLine, TOILET_LINE } from './factories';
 
 const FLOOR_LINE = buildLine();
@@ -16,7 +20,9 @@ test('a chapter gathers its lines, which keep their indexes', () => {
 });
 
 test('lines with no chapters get no heading', () => {
-  expect(buildEditorRows([buildLine({ chapter: null })])).toMatchObject([{ type: 'line' }]);
+  expect(buildEditorRows([buildLine({ chapter: null })])).toMatchObject([
+    { type: 'line' },
+  ]);
 });
 
 test.each([
@@ -24,9 +30,12 @@ test.each([
   [2, -1, 0],
   [0, -1, undefined],
   [1, 1, undefined],
-] as const)('the neighbour of line %i at step %i is %s', (index, step, expected) => {
-  expect(findNeighbourIndex(LINES, index, step)).toBe(expected);
-});
+] as const)(
+  'the neighbour of line %i at step %i is %s',
+  (index, step, expected) => {
+    expect(findNeighbourIndex(LINES, index, step)).toBe(expected);
+  },
+);
 
 test('swapping leaves the other lines where they are', () => {
   expect(swapLines(LINES, 0, 2)).toEqual([WALL_LINE, TOILET_LINE, FLOOR_LINE]);

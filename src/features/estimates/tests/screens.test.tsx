@@ -5,17 +5,23 @@ import { EstimateEditorScreen } from '../screens/EstimateEditorScreen';
 import { EstimatesScreen } from '../screens/EstimatesScreen';
 import { buildEstimate } from './factories';
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderList(estimates: Estimate[]) {
-  return renderScreen(<EstimatesScreen />, { routes: { 'GET /estimates': createPage(estimates) } });
+  return renderScreen(<EstimatesScreen />, {
+    routes: { 'GET /estimates': createPage(estimates) },
+  });
 }
 
 /** Offline once loaded, so that the screen shows exactly what the queue holds. */
 async function renderEditor(estimate = buildEstimate()) {
-  const { setIsOnline } = await renderScreen(<EstimateEditorScreen route={{ params: { estimateId: estimate.id } }} />, {
-    routes: { 'GET /estimates': createPage([estimate]) },
-  });
+  const { setIsOnline } = await renderScreen(
+    <EstimateEditorScreen route={{ params: { estimateId: estimate.id } }} />,
+    {
+      routes: { 'GET /estimates': createPage([estimate]) },
+    },
+  );
   await screen.findByText(estimate.name);
   await setIsOnline(false);
 }
@@ -65,7 +71,9 @@ test('a deleted line comes back with undo', async () => {
   await renderEditor();
   fireEvent.press(screen.getByText('Toilet'));
   await pressButton('Delete line');
-  await waitFor(() => expect(screen.queryByText('Toilet')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText('Toilet')).not.toBeOnTheScreen(),
+  );
 
   await pressButton('Undo');
 

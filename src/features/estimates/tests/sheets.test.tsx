@@ -30,7 +30,10 @@ test('an estimate is applied with no connection', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Add 2 lines' }));
 
   await waitFor(() => expect(onApply).toHaveBeenCalled());
-  expect(onApply.mock.calls[0][0]).toMatchObject([{ qty: '8.80', vatPct: '21.00' }, { qty: '1.000' }]);
+  expect(onApply.mock.calls[0][0]).toMatchObject([
+    { qty: '8.80', vatPct: '21.00' },
+    { qty: '1.000' },
+  ]);
 });
 
 test('an area above the limit adds nothing and says why', async () => {
@@ -49,7 +52,7 @@ test("a budget's lines are saved as an estimate per m²", async () => {
     routes: { 'POST /estimates': createEstimate },
   });
 
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Small bathroom');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Small bathroom');
   fireEvent.changeText(screen.getByLabelText('Area of this job'), '8');
   fireEvent.press(screen.getByRole('button', { name: 'Save estimate' }));
 

@@ -5,16 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProductImage } from '@/features/catalogue';
 import { formatMoney } from '@/shared/i18n/format';
-import { Button, Icon, IconButton, Pill, Row, RowGroup, Text } from '@/shared/ui';
+import {
+  Button,
+  Icon,
+  IconButton,
+  Pill,
+  Row,
+  RowGroup,
+  Text,
+} from '@/shared/ui';
 import type { PurchaseItem, SupplierOrder } from '../api';
-import { calculateRemainingCost, formatItemQuantity, isPurchased } from '../domain/orders';
+import {
+  calculateRemainingCost,
+  formatItemQuantity,
+  isPurchased,
+} from '../domain/orders';
 
 function ItemRow({ item }: { item: PurchaseItem }) {
   const { t } = useTranslation();
   const isDiscontinued = !item.isAvailable && !isPurchased(item);
   return (
     <Row
-      leading={<ProductImage url={item.imageUrl} className="h-10 w-10 rounded-xl" />}
+      leading={
+        <ProductImage url={item.imageUrl} className="h-10 w-10 rounded-xl" />
+      }
       title={item.name}
       caption={t('purchases.sku', { sku: item.sku })}
       trailing={
@@ -27,8 +41,14 @@ function ItemRow({ item }: { item: PurchaseItem }) {
               {t('purchases.purchased')}
             </Text>
           ) : (
-            <Text variant="caption" color={isDiscontinued ? 'warning' : undefined} isTabular>
-              {isDiscontinued ? t('purchases.unavailable') : formatMoney(calculateRemainingCost([item]))}
+            <Text
+              variant="caption"
+              color={isDiscontinued ? 'warning' : undefined}
+              isTabular
+            >
+              {isDiscontinued
+                ? t('purchases.unavailable')
+                : formatMoney(calculateRemainingCost([item]))}
             </Text>
           )}
         </View>
@@ -37,7 +57,11 @@ function ItemRow({ item }: { item: PurchaseItem }) {
   );
 }
 
-type Props = { order: SupplierOrder; onShare: () => void; onMarkPurchased: () => void };
+type Props = {
+  order: SupplierOrder;
+  onShare: () => void;
+  onMarkPurchased: () => void;
+};
 
 export function OrderCard({ order, onShare, onMarkPurchased }: Props) {
   const { t } = useTranslation();
@@ -51,7 +75,11 @@ export function OrderCard({ order, onShare, onMarkPurchased }: Props) {
             {supplierName}
           </Text>
           {isComplete ? (
-            <Pill label={t('purchases.complete')} tone="success" icon={CircleCheck} />
+            <Pill
+              label={t('purchases.complete')}
+              tone="success"
+              icon={CircleCheck}
+            />
           ) : (
             <Text variant="label" isTabular>
               {formatMoney(calculateRemainingCost(items))}

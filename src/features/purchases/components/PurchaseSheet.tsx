@@ -7,9 +7,16 @@ import { FormDateField, FormDecimalField, FormSheet } from '@/shared/forms';
 import { Field, Icon, RowGroup, Text } from '@/shared/ui';
 import type { PurchaseItem } from '../api';
 import { formatItemQuantity } from '../domain/orders';
-import { type PurchaseFormOptions, usePurchaseForm } from '../hooks/usePurchaseForm';
+import {
+  type PurchaseFormOptions,
+  usePurchaseForm,
+} from '../hooks/usePurchaseForm';
 
-type CheckboxProps = { item: PurchaseItem; isChecked: boolean; onToggle: () => void };
+type CheckboxProps = {
+  item: PurchaseItem;
+  isChecked: boolean;
+  onToggle: () => void;
+};
 
 function ItemCheckbox({ item, isChecked, onToggle }: CheckboxProps) {
   return (
@@ -35,7 +42,10 @@ function ItemCheckbox({ item, isChecked, onToggle }: CheckboxProps) {
   );
 }
 
-export function PurchaseSheet({ onClose, ...options }: PurchaseFormOptions & { onClose: () => void }) {
+export function PurchaseSheet({
+  onClose,
+  ...options
+}: PurchaseFormOptions & { onClose: () => void }) {
   const { t } = useTranslation();
   const { controller, items, toggleProduct } = usePurchaseForm(options);
   const { form } = controller;
@@ -50,7 +60,10 @@ export function PurchaseSheet({ onClose, ...options }: PurchaseFormOptions & { o
       needsConnection
       onClose={onClose}
     >
-      <Field label={t('purchases.form.products')} error={form.formState.errors.productIds?.message}>
+      <Field
+        label={t('purchases.form.products')}
+        error={form.formState.errors.productIds?.message}
+      >
         <RowGroup>
           {items.map(item => (
             <ItemCheckbox
@@ -71,8 +84,19 @@ export function PurchaseSheet({ onClose, ...options }: PurchaseFormOptions & { o
         nextField="vatPct"
       />
       <View className="flex-row gap-3">
-        <FormDecimalField form={form} name="vatPct" label={t('purchases.form.vat')} suffix="%" className="flex-1" />
-        <FormDateField form={form} name="date" label={t('purchases.form.date')} className="flex-1" />
+        <FormDecimalField
+          form={form}
+          name="vatPct"
+          label={t('purchases.form.vat')}
+          suffix="%"
+          className="flex-1"
+        />
+        <FormDateField
+          form={form}
+          name="date"
+          label={t('purchases.form.date')}
+          className="flex-1"
+        />
       </View>
     </FormSheet>
   );

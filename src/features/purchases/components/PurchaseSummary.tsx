@@ -9,7 +9,10 @@ export function PurchaseSummary({ orders }: { orders: SupplierOrder[] }) {
   const { t } = useTranslation();
   const items = orders.flatMap(order => order.items);
   const purchasedCount = items.filter(isPurchased).length;
-  const progress = t('purchases.progress', { purchasedCount, count: items.length });
+  const progress = t('purchases.progress', {
+    purchasedCount,
+    count: items.length,
+  });
   return (
     <Card>
       <View>
@@ -18,7 +21,10 @@ export function PurchaseSummary({ orders }: { orders: SupplierOrder[] }) {
           {formatMoney(calculateRemainingCost(items))}
         </Text>
       </View>
-      <ProgressBar label={progress} percent={(purchasedCount / items.length) * 100} />
+      <ProgressBar
+        label={progress}
+        percent={(purchasedCount / items.length) * 100}
+      />
       <Text variant="caption">{progress}</Text>
     </Card>
   );

@@ -1,5 +1,9 @@
 import Big from 'big.js';
-import { calculateLineAmounts, roundMoney, sumMoney } from '@/shared/domain/arithmetic';
+import {
+  calculateLineAmounts,
+  roundMoney,
+  sumMoney,
+} from '@/shared/domain/arithmetic';
 import { i18n } from '@/shared/i18n';
 import { formatDecimal, formatUnit } from '@/shared/i18n/format';
 import type { PurchaseItem, SupplierOrder } from '../api';
@@ -13,11 +17,15 @@ export function listRemainingItems(items: PurchaseItem[]): PurchaseItem[] {
 }
 
 /** The cost of what is left to buy, at catalogue prices. */
-export function calculateRemainingCost(items: PurchaseItem[], vatPct = '0'): string {
+export function calculateRemainingCost(
+  items: PurchaseItem[],
+  vatPct = '0',
+): string {
   return sumMoney(
     items.map(
       ({ remainingQty: qty, unitCost: unitPrice }) =>
-        calculateLineAmounts({ qty, unitPrice, discountPct: '0', vatPct }).total,
+        calculateLineAmounts({ qty, unitPrice, discountPct: '0', vatPct })
+          .total,
     ),
   );
 }
@@ -35,13 +43,17 @@ export function formatItemQuantity(item: PurchaseItem): string {
 type Delivery = { companyName: string; projectName: string; address: string };
 
 /** The text for a supplier or a foreman. It leaves out what is already bought, and every price. */
-export function composeOrderText(orders: SupplierOrder[], delivery: Delivery): string {
+export function composeOrderText(
+  orders: SupplierOrder[],
+  delivery: Delivery,
+): string {
   const sections = orders
     .filter(order => !order.items.every(isPurchased))
     .map(({ supplierName, conditions, items }) => [
       supplierName,
       ...listRemainingItems(items).map(
-        item => `• ${formatItemQuantity(item)} · ${item.name} (${i18n.t('purchases.sku', { sku: item.sku })})`,
+        item =>
+          `• ${formatItemQuantity(item)} · ${item.name} (${i18n.t('purchases.sku', { sku: item.sku })})`,
       ),
       conditions && i18n.t('purchases.text.conditions', { conditions }),
     ]);
@@ -49,5 +61,7 @@ export function composeOrderText(orders: SupplierOrder[], delivery: Delivery): s
     i18n.t('purchases.text.heading', delivery),
     delivery.address && i18n.t('purchases.text.address', delivery),
   ];
-  return [heading, ...sections].map(lines => lines.filter(Boolean).join('\n')).join('\n\n');
+  return [heading, ...sections]
+    .map(lines => lines.filter(Boolean).join('\n'))
+    .join('\n\n');
 }

@@ -4,14 +4,24 @@ import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { getToday } from '@/shared/domain/calendarDate';
-import { percentageSchema, positiveMoneySchema, useZodForm } from '@/shared/forms';
+import {
+  percentageSchema,
+  positiveMoneySchema,
+  useZodForm,
+} from '@/shared/forms';
 import { i18n } from '@/shared/i18n';
 import { formatDecimalInput } from '@/shared/i18n/format';
 import { type Purchase, recordPurchase, type SupplierOrder } from '../api';
-import { calculateIncludedVat, calculateRemainingCost, listRemainingItems } from '../domain/orders';
+import {
+  calculateIncludedVat,
+  calculateRemainingCost,
+  listRemainingItems,
+} from '../domain/orders';
 
 const purchaseSchema = z.object({
-  productIds: z.array(z.string()).min(1, { error: () => i18n.t('purchases.form.chooseProduct') }),
+  productIds: z
+    .array(z.string())
+    .min(1, { error: () => i18n.t('purchases.form.chooseProduct') }),
   amount: positiveMoneySchema,
   vatPct: percentageSchema,
   date: z.string(),
@@ -24,7 +34,12 @@ export type PurchaseFormOptions = {
   onRecorded: () => void;
 };
 
-export function usePurchaseForm({ projectId, order, defaultVatPct, onRecorded }: PurchaseFormOptions) {
+export function usePurchaseForm({
+  projectId,
+  order,
+  defaultVatPct,
+  onRecorded,
+}: PurchaseFormOptions) {
   // One ID for every attempt, so that a retry after a timeout records nothing twice.
   const [id] = useState(() => createUuid());
   const items = listRemainingItems(order.items);
@@ -34,7 +49,8 @@ export function usePurchaseForm({ projectId, order, defaultVatPct, onRecorded }:
     onError: undefined,
   });
 
-  const selectItems = (productIds: string[]) => items.filter(item => productIds.includes(item.productId));
+  const selectItems = (productIds: string[]) =>
+    items.filter(item => productIds.includes(item.productId));
   const suggestAmount = (productIds: string[], vatPct: string) =>
     formatDecimalInput(calculateRemainingCost(selectItems(productIds), vatPct));
 
@@ -50,7 +66,10 @@ export function usePurchaseForm({ projectId, order, defaultVatPct, onRecorded }:
     async ({ productIds, amount, vatPct, date }) => {
       await mutateAsync({
         id,
-        items: selectItems(productIds).map(({ productId, remainingQty }) => ({ productId, qty: remainingQty })),
+        items: selectItems(productIds).map(({ productId, remainingQty }) => ({
+          productId,
+          qty: remainingQty,
+        })),
         amount,
         vatAmount: calculateIncludedVat(amount, vatPct),
         date,
@@ -67,7 +86,10 @@ export function usePurchaseForm({ projectId, order, defaultVatPct, onRecorded }:
     const productIds = previousIds.includes(productId)
       ? previousIds.filter(otherId => otherId !== productId)
       : [...previousIds, productId];
-    form.setValue('productIds', productIds, { shouldDirty: true, shouldValidate: true });
+    form.setValue('productIds', productIds, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
     if (amount === suggestAmount(previousIds, defaultVatPct)) {
       form.setValue('amount', suggestAmount(productIds, defaultVatPct));
     }

@@ -51,12 +51,18 @@ export function PurchaseListScreen({ route }: ScreenProps<'PurchaseList'>) {
       icon={ShoppingCart}
       title={t('purchases.empty.title')}
       message={t('purchases.empty.message')}
-      action={{ label: t('purchases.empty.action'), variant: 'secondary', onPress: navigation.goBack }}
+      action={{
+        label: t('purchases.empty.action'),
+        variant: 'secondary',
+        onPress: navigation.goBack,
+      }}
     />
   );
 
   return (
-    <Screen header={<Header title={t('purchases.title')} subtitle={project?.name} />}>
+    <Screen
+      header={<Header title={t('purchases.title')} subtitle={project?.name} />}
+    >
       <QueryView query={query} skeleton={<CardsSkeleton />}>
         {orders => (
           <>
@@ -75,7 +81,11 @@ export function PurchaseListScreen({ route }: ScreenProps<'PurchaseList'>) {
             />
             {orders.some(order => !order.items.every(isPurchased)) && (
               <BottomBar>
-                <Button label={t('purchases.shareList')} icon={Share} onPress={() => shareOrders(orders)} />
+                <Button
+                  label={t('purchases.shareList')}
+                  icon={Share}
+                  onPress={() => shareOrders(orders)}
+                />
               </BottomBar>
             )}
           </>

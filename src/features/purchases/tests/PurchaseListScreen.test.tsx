@@ -15,8 +15,21 @@ const TILE: PurchaseItem = {
   purchasedQty: '0.000',
   remainingQty: '8.800',
 };
-const GROUT: PurchaseItem = { ...TILE, productId: 'grout', sku: 'G1', name: 'Grout', unit: 'kg', unitCost: '5.00' };
-const PURCHASED_TRIM = { ...TILE, productId: 'trim', name: 'Trim', purchasedQty: '8.800', remainingQty: '0.000' };
+const GROUT: PurchaseItem = {
+  ...TILE,
+  productId: 'grout',
+  sku: 'G1',
+  name: 'Grout',
+  unit: 'kg',
+  unitCost: '5.00',
+};
+const PURCHASED_TRIM = {
+  ...TILE,
+  productId: 'trim',
+  name: 'Trim',
+  purchasedQty: '8.800',
+  remainingQty: '0.000',
+};
 const ORDER: SupplierOrder = {
   supplierId: 'alcor',
   supplierName: 'Cerámica Alcor',
@@ -24,19 +37,31 @@ const ORDER: SupplierOrder = {
   items: [TILE, GROUT, PURCHASED_TRIM],
 };
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
 
-async function renderList(orders = [ORDER], purchaseResult: object = { orders }) {
-  const result = await renderScreen(<PurchaseListScreen route={{ params: { projectId: 'flat' } }} />, {
-    routes: {
-      'GET /company': { name: 'Reformas Albiol', defaultVatPct: '21.00' },
-      'GET /projects': createPage([{ id: 'flat', name: 'Ruzafa flat', address: 'C. de Cádiz 42' }]),
-      'GET /projects/flat/purchase-list': { orders },
-      'POST /projects/flat/purchases': purchaseResult,
+async function renderList(
+  orders = [ORDER],
+  purchaseResult: object = { orders },
+) {
+  const result = await renderScreen(
+    <PurchaseListScreen route={{ params: { projectId: 'flat' } }} />,
+    {
+      routes: {
+        'GET /company': { name: 'Reformas Albiol', defaultVatPct: '21.00' },
+        'GET /projects': createPage([
+          { id: 'flat', name: 'Ruzafa flat', address: 'C. de Cádiz 42' },
+        ]),
+        'GET /projects/flat/purchase-list': { orders },
+        'POST /projects/flat/purchases': purchaseResult,
+      },
     },
-  });
+  );
   await screen.findByText('Ruzafa flat');
-  const listPurchases = () => result.requests.filter(({ route }) => route.endsWith('/purchases')).map(({ body }) => body);
+  const listPurchases = () =>
+    result.requests
+      .filter(({ route }) => route.endsWith('/purchases'))
+      .map(({ body }) => body);
   return { ...result, listPurchases };
 }
 
@@ -60,7 +85,11 @@ test('the shared order lists what is left to buy, and no price', async () => {
     '• 8.8 kg · Grout (Ref. G1)',
     'Conditions: Free delivery.',
   ];
-  await waitFor(() => expect(services.shareSheet.shareText).toHaveBeenCalledWith(expectedLines.join('\n')));
+  await waitFor(() =>
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+      expectedLines.join('\n'),
+    ),
+  );
 });
 
 test('the suggested amount follows the selected products', async () => {
@@ -69,25 +98,39 @@ test('the suggested amount follows the selected products', async () => {
 
   fireEvent.press(await screen.findByRole('checkbox', { name: /Grout/ }));
 
-  await waitFor(() => expect(screen.getByLabelText('Amount paid, with VAT')).toHaveDisplayValue('425.92'));
+  await waitFor(() =>
+    expect(screen.getByLabelText('Amount paid, with VAT')).toHaveDisplayValue(
+      '425.92',
+    ),
+  );
 });
 
 test('the expense is recorded at the typed amount, whatever the selection', async () => {
   const { listPurchases } = await renderList();
   await pressButton('Mark as purchased');
 
-  fireEvent.changeText(await screen.findByLabelText('Amount paid, with VAT'), '363');
+  fireEvent.changeText(
+    await screen.findByLabelText('Amount paid, with VAT'),
+    '363',
+  );
   fireEvent.press(screen.getByRole('checkbox', { name: /Grout/ }));
   await pressButton('Record expense');
 
   await screen.findByText('Expense recorded in Money');
   expect(listPurchases()).toMatchObject([
-    { amount: '363.00', vatAmount: '63.00', items: [{ productId: 'tile', qty: '8.800' }] },
+    {
+      amount: '363.00',
+      vatAmount: '63.00',
+      items: [{ productId: 'tile', qty: '8.800' }],
+    },
   ]);
 });
 
 test('a second attempt carries the ID of the first', async () => {
-  const { listPurchases } = await renderList([ORDER], new StubFailure(503, { message: 'Unavailable.' }));
+  const { listPurchases } = await renderList(
+    [ORDER],
+    new StubFailure(503, { message: 'Unavailable.' }),
+  );
   await pressButton('Mark as purchased');
 
   await pressButton('Record expense');

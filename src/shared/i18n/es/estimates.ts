@@ -13,7 +13,7 @@ export const estimates: typeof english = {
   name: 'Nombre',
   namePlaceholder: 'Baño con plato de ducha',
   area: 'Superficie',
-  noChapter: 'Otras líneas',
+  noChapter: 'Otras partidas',
   perM2: 'Por m²',
   fixed: 'Fijo',
   saved: 'Plantilla guardada',
