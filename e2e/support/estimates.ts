@@ -23,14 +23,12 @@ export async function createProjectToSupply() {
   const { contractor, client, project } = await createSharedProject();
   const { items } =
     await contractor.get<Schemas['ProductSearchPage']>('/products');
-  const lines = items
-    .slice(0, 4)
-    .map(({ id, name, unit }) => ({
-      productId: id,
-      description: name,
-      unit,
-      qty: '10',
-    }));
+  const lines = items.slice(0, 4).map(({ id, name, unit }) => ({
+    productId: id,
+    description: name,
+    unit,
+    qty: '10',
+  }));
   const budget = await createSentBudget(contractor, project.id, lines);
   await client.post(`/portal/budgets/${budget.id}/approve`);
   return { contractor, project };

@@ -5,7 +5,7 @@ import { Header, QueryView, Screen } from '@/shared/ui';
 import type { Estimate } from '../api';
 import { toProductLine } from '../domain/lines';
 import { useEstimate } from '../hooks/useEstimates';
-import { showErrorToast, useLineEditor } from '../hooks/useLineEditor';
+import { useLineEditor } from '../hooks/useLineEditor';
 
 function EstimateProductPicker({ estimate }: { estimate: Estimate }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ function EstimateProductPicker({ estimate }: { estimate: Estimate }) {
           selections.map(({ product, qty }) =>
             toProductLine(product, qty, chapter),
           ),
-        ).then(navigation.goBack, showErrorToast)
+        ).then(navigation.goBack)
       }
     />
   );

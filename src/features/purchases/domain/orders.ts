@@ -1,9 +1,5 @@
 import Big from 'big.js';
-import {
-  calculateLineAmounts,
-  roundMoney,
-  sumMoney,
-} from '@/shared/domain/arithmetic';
+import { calculateLineAmounts, sumMoney } from '@/shared/domain/arithmetic';
 import { i18n } from '@/shared/i18n';
 import { formatDecimal, formatUnit } from '@/shared/i18n/format';
 import type { PurchaseItem, SupplierOrder } from '../api';
@@ -28,10 +24,6 @@ export function calculateRemainingCost(
           .total,
     ),
   );
-}
-
-export function calculateIncludedVat(amount: string, vatPct: string): string {
-  return roundMoney(Big(amount).times(vatPct).div(Big(vatPct).plus(100)));
 }
 
 /** The quantity left to buy or, once there is none, the quantity bought. */

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { getToday } from '@/shared/domain/calendarDate';
+import { extractVat } from '@/shared/domain/includedVat';
 import {
   percentageSchema,
   positiveMoneySchema,
@@ -12,11 +13,7 @@ import {
 import { i18n } from '@/shared/i18n';
 import { formatDecimalInput } from '@/shared/i18n/format';
 import { type Purchase, recordPurchase, type SupplierOrder } from '../api';
-import {
-  calculateIncludedVat,
-  calculateRemainingCost,
-  listRemainingItems,
-} from '../domain/orders';
+import { calculateRemainingCost, listRemainingItems } from '../domain/orders';
 
 const purchaseSchema = z.object({
   productIds: z
@@ -71,7 +68,7 @@ export function usePurchaseForm({
           qty: remainingQty,
         })),
         amount,
-        vatAmount: calculateIncludedVat(amount, vatPct),
+        vatAmount: extractVat(amount, vatPct),
         date,
         note: order.supplierName,
       });
