@@ -1,6 +1,7 @@
+export { BudgetEffects } from './components/BudgetEffects';
 export { useBudgets } from './hooks/useBudgets';
 export { useStartChangeOrder } from './hooks/useStartDraft';
+export { prefetchBudgets } from './prefetch';
 export { budgetsScreens } from './routes';
-export const BudgetsTab = (_props: { projectId: string }) => null;
-export const PortalBudgetsTab = (_props: { projectId: string }) => null;
-export const BudgetEffects = () => null;
+export { BudgetsTab } from './screens/BudgetsTab';
+export { PortalBudgetsTab } from './screens/PortalBudgetsTab';

@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPercent } from '@/shared/i18n/format';
+import { ChipGroup, Field, type Option } from '@/shared/ui';
+
+/** No preset can have this value: a number field refuses it, and names are trimmed. */
+const CUSTOM_VALUE = ' custom';
+
+type Props = {
+  label: string;
+  presets: Option<string>[];
+  customLabel: string;
+  value: string;
+  onChange: (value: string) => void;
+  /** The text field for a value that is not a preset. */
+  children: ReactNode;
+};
+
+/** Chips of the usual values, and a last one that reveals a text field. */
+export function PresetField({
+  label,
+  presets,
+  customLabel,
+  value,
+  onChange,
+  children,
+}: Props) {
+  const [isCustom, setIsCustom] = useState(
+    !presets.some(preset => preset.value === value),
+  );
+  return (
+    <Field label={label}>
+      <ChipGroup
+        isScrollable
+        label={label}
+        options={[...presets, { value: CUSTOM_VALUE, label: customLabel }]}
+        value={isCustom ? CUSTOM_VALUE : value}
+        onChange={choice => {
+          setIsCustom(choice === CUSTOM_VALUE);
+          onChange(choice === CUSTOM_VALUE ? '' : choice);
+        }}
+      />
+      {isCustom && children}
+    </Field>
+  );
+}
+
+const VAT_RATES = ['21', '10', '0'];
+
+export function VatField(
+  props: Pick<Props, 'value' | 'onChange' | 'children'>,
+) {
+  const { t } = useTranslation();
+  return (
+    <PresetField
+      {...props}
+      label={t('budgets.line.vat')}
+      presets={VAT_RATES.map(value => ({ value, label: formatPercent(value) }))}
+      customLabel={t('budgets.otherValue')}
+    />
+  );
+}

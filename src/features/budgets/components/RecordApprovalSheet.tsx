@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ChipGroup,
+  ConnectionHint,
+  Field,
+  Notice,
+  Sheet,
+  showToast,
+} from '@/shared/ui';
+import { recordApproval } from '../api';
+import type { Budget } from '../domain/types';
+import { getBudgetName } from '../labels';
+import { AmountSummary } from './AmountSummary';
+
+const CHANNELS = ['paper', 'phone'] as const;
+
+export function RecordApprovalSheet({
+  budget,
+  onClose,
+}: {
+  budget: Budget;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const [channel, setChannel] = useState<(typeof CHANNELS)[number]>('paper');
+  const approval = useMutation({
+    mutationFn: () => recordApproval(budget.id, { channel }),
+    meta: { changes: 'budgets' },
+    onSuccess: () => {
+      showToast(t('budgets.recordApproval.recorded'));
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={t('budgets.recordApproval.title')}
+      subtitle={t('budgets.recordApproval.subtitle')}
+      onClose={onClose}
+    >
+      <AmountSummary label={getBudgetName(budget)} amount={budget.total} />
+      <Field label={t('budgets.recordApproval.channel')}>
+        <ChipGroup
+          label={t('budgets.recordApproval.channel')}
+          options={CHANNELS.map(value => ({
+            value,
+            label: t(`budgets.recordApproval.${value}`),
+          }))}
+          value={channel}
+          onChange={setChannel}
+        />
+      </Field>
+      <Notice
+        tone="neutral"
+        message={t('budgets.recordApproval.explanation')}
+      />
+      <ConnectionHint />
+      <Button
+        needsConnection
+        label={t('budgets.recordApproval.confirm')}
+        isLoading={approval.isPending}
+        onPress={approval.mutate}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  FormDecimalField,
+  FormSheet,
+  percentageSchema,
+  useZodForm,
+} from '@/shared/forms';
+import { setVatRate } from '../domain/lineEdits';
+import { toShortInput } from '../domain/lineForm';
+import { getDefaultVatPct } from '../domain/newLines';
+import { calculateMaterialsSharePct, calculateTotals } from '../domain/totals';
+import { AmountSummary } from './AmountSummary';
+import type { DraftSheetProps } from './draftSheetProps';
+import { MaterialsNotice } from './MaterialsNotice';
+import { VatField } from './PresetField';
+
+const vatSchema = z.object({ vatPct: percentageSchema });
+
+export function VatSheet({ budget, writer, onClose }: DraftSheetProps) {
+  const { t } = useTranslation();
+  const initialValues = {
+    vatPct: toShortInput(getDefaultVatPct(budget.lines)),
+  };
+  const controller = useZodForm(
+    vatSchema,
+    initialValues,
+    async ({ vatPct }) => {
+      await writer.saveLines(lines => setVatRate(lines, vatPct));
+      onClose();
+    },
+  );
+  const { form } = controller;
+  const text = useWatch({ control: form.control, name: 'vatPct' });
+  const { data: vatPct } = percentageSchema.safeParse(text);
+  const changedLines =
+    vatPct === undefined ? null : setVatRate(budget.lines, vatPct);
+  const sharePct = changedLines && calculateMaterialsSharePct(changedLines);
+
+  return (
+    <FormSheet
+      controller={controller}
+      title={t('budgets.vat.title')}
+      submitLabel={t('budgets.vat.apply', { count: budget.lines.length })}
+      onClose={onClose}
+    >
+      <VatField value={text} onChange={value => form.setValue('vatPct', value)}>
+        <FormDecimalField
+          form={form}
+          name="vatPct"
+          label={t('budgets.line.vatRate')}
+          suffix="%"
+        />
+      </VatField>
+      {sharePct !== null && <MaterialsNotice sharePct={sharePct} />}
+      <AmountSummary
+        label={t('budgets.totals.newTotal')}
+        amount={changedLines && calculateTotals(changedLines).total}
+      />
+    </FormSheet>
+  );
+}
