@@ -19,19 +19,19 @@ from plomada.money_entries.periods import get_month_range, get_month_start
 from plomada.projects.models import Project
 
 # The current month comes first.
-MARGIN_PCT_BY_MONTHS_AGO = [29, 27, 24, 28, 25, 19, 22, 26, 23, 17, 21, 18]
+MARGIN_PCT_BY_MONTHS_AGO = [29, 27, 25, 29, 27, 23, 26, 29, 27, 21, 25, 22]
 RECEIPT_COUNT = 8
 UNCONTRACTED_PROJECT_NAME = "Campanar painting"
 UNCONTRACTED_DEPOSIT = Decimal("1500.00")
 
 # Each category's share of a month's expenses, and the notes that its entries draw from.
 EXPENSE_PLANS = [
-    (EntryCategory.MATERIALS, 24, ["Porcelain tiles", "Plasterboard and studs", "Oak flooring"]),
-    (EntryCategory.MATERIALS, 12, ["Taps and fittings", "Paint and primer", "Cable and sockets"]),
+    (EntryCategory.MATERIALS, 31, ["Porcelain tiles", "Plasterboard and studs", "Oak flooring"]),
+    (EntryCategory.MATERIALS, 15, ["Taps and fittings", "Paint and primer", "Cable and sockets"]),
     (EntryCategory.MATERIALS, 3, ["Adhesive and grout", "Plaster and mesh", "Silicone and screws"]),
-    (EntryCategory.LABOUR, 19, ["Crew wages"]),
-    (EntryCategory.LABOUR, 14, ["Tiler's wages", "Painter's wages", "Labourer's wages"]),
-    (EntryCategory.SUBCONTRACT, 24, ["Electrician", "Plumber", "Carpenter"]),
+    (EntryCategory.LABOUR, 11, ["Crew wages"]),
+    (EntryCategory.LABOUR, 7, ["Tiler's wages", "Painter's wages", "Labourer's wages"]),
+    (EntryCategory.SUBCONTRACT, 29, ["Electrician", "Plumber", "Carpenter"]),
     (EntryCategory.OTHER, 4, ["Skip hire", "Tool hire", "Van and parking"]),
 ]
 

@@ -1,2 +1,2 @@
 export { dashboardScreens } from './routes';
-export const DashboardScreen = () => null;
+export { DashboardScreen } from './screens/DashboardScreen';

@@ -1,1 +1,76 @@
-export const moneyEntries = {};
+export const moneyEntries = {
+  income: 'Income',
+  expenses: 'Expenses',
+  projectMargin: 'Project margin',
+  excludingVat: '{{amount}} excluding VAT',
+  openTotalsHint: 'Opens the entries and projects of this period',
+  filter: 'Kind of entry',
+  byCategory: 'Spending by category',
+  refund: 'Refund',
+  hasReceipt: 'Has a receipt',
+  cancelledProject: 'Cancelled project',
+  partialList:
+    'These entries are waiting to be sent. The rest, and the totals, will appear once they load.',
+  add: { income: 'Add income', expense: 'Add expense' },
+  edit: { income: 'Edit income', expense: 'Edit expense' },
+  added: {
+    income: 'Income added to {{project}}',
+    expense: 'Expense added to {{project}}',
+  },
+  saved: 'Entry saved',
+  delete: 'Delete entry',
+  deleted: 'Entry deleted',
+  deletion: {
+    title: 'Delete this entry?',
+    message: 'It will leave your totals, and its receipt will be deleted too.',
+  },
+  categories: {
+    materials: 'Materials',
+    labour: 'Labour',
+    subcontract: 'Subcontract',
+    other: 'Other',
+    client_payment: 'Client payment',
+  },
+  empty: {
+    all: 'No income or expenses yet',
+    income: 'No income yet',
+    expense: 'No expenses yet',
+    message: 'Add each payment and receipt to see what this job really earns.',
+  },
+  plan: {
+    title: 'Spent of planned cost, excl. VAT',
+    spent: '{{actual}} spent',
+    spentOfPlanned: '{{actual}} of {{planned}}',
+    overrun: '{{amount}} over',
+    forecast: 'Forecast profit',
+    noForecast_one: 'No forecast profit: {{count}} budget line has no cost.',
+    noForecast_other:
+      'No forecast profit: {{count}} budget lines have no cost.',
+  },
+  form: {
+    amount: 'Amount, VAT included',
+    project: 'Project',
+    projectRequired: 'Choose a project.',
+    category: 'Category',
+    vat: 'VAT',
+    customVat: 'Exact amount',
+    vatAmount: 'VAT amount',
+    vatBreakdown: 'Base {{base}} + VAT {{vat}}',
+    vatAboveAmount: 'The VAT cannot be more than the amount.',
+    note: 'Note',
+    notePlaceholder: { income: 'Deposit', expense: 'Adhesive and grout' },
+    date: 'Date',
+    receipt: 'Receipt',
+    isRefund: 'This is a refund',
+    refundHint: {
+      income: 'Money you gave back. It lowers the income.',
+      expense: 'Money you got back. It lowers the expenses.',
+    },
+    recordPayment: 'Record payment',
+    underContract: {
+      title: 'This project has a contract',
+      message:
+        'Record the payment on its milestone. It then appears here as income, counted once.',
+    },
+  },
+};

@@ -1,3 +1,88 @@
 import type { dashboard as english } from '../en/dashboard';
 
-export const dashboard: typeof english = {};
+export const dashboard: typeof english = {
+  activeProjects_one: '{{count}} obra en curso',
+  activeProjects_other: '{{count}} obras en curso',
+  businessMargin: 'Margen del negocio',
+  excludingVat: '{{value}} sin IVA',
+  pendingEntries_one:
+    '{{count}} movimiento pendiente aún no cuenta en estos totales',
+  pendingEntries_other:
+    '{{count}} movimientos pendientes aún no cuentan en estos totales',
+  showAll: 'Ver todo ({{total}})',
+  showFewer: 'Ver menos',
+  welcome: {
+    title: 'Crea tu primera obra',
+    message:
+      'Añade un cliente y una dirección, y envía el presupuesto antes de salir de la visita.',
+    company: 'Completa los datos de tu empresa',
+    companyHint: 'Aparecen en cada presupuesto',
+    catalogue: 'Explora el catálogo',
+    catalogueHint: 'Precios de profesional de cada proveedor',
+  },
+  quickActions: {
+    title: 'Acciones rápidas',
+    expense: 'Añadir gasto',
+    expenseHint: 'Basta con el importe',
+    report: 'Nuevo parte',
+    reportHint: 'Enseña al cliente cómo va la obra',
+    project: 'Nueva obra',
+    projectHint: 'Un cliente, una dirección y las fechas',
+  },
+  chart: {
+    title: 'Margen, últimos 12 meses',
+    empty: 'La línea empieza con tu primer ingreso.',
+    noIncome: 'sin ingresos',
+  },
+  approvals: {
+    title: 'Pendiente de aprobación',
+    none: 'Todo al día',
+    noneHint: 'No hay nada a la espera de un cliente',
+    budget: 'Presupuesto v{{version}}',
+    change_order: 'Modificación {{version}}',
+    requested_milestone: '{{title}}',
+    disputed_milestone: 'Pago en disputa',
+  },
+  receivables: {
+    title: 'Pendiente de cobro',
+    requested: 'Solicitado',
+    notRequested: 'Sin solicitar',
+  },
+  periods: {
+    title: 'Periodo',
+    this_month: 'Este mes',
+    last_month: 'Mes pasado',
+    this_quarter: 'Este trimestre',
+    last_quarter: 'Trimestre pasado',
+    this_year: 'Este año',
+    last_year: 'Año pasado',
+    custom: 'Otras fechas',
+    startDate: 'Desde',
+    endDate: 'Hasta',
+    endBeforeStart: 'El último día no puede ser anterior al primero.',
+    apply: 'Ver este periodo',
+  },
+  period: {
+    title: 'Ingresos y gastos',
+    tabs: {
+      all: 'Todo',
+      income: 'Ingresos',
+      expense: 'Gastos',
+      projects: 'Obras',
+    },
+    ranking: 'Ordenadas por margen',
+    empty: 'No hay nada en este periodo',
+    emptyHint: 'Elige otro periodo o añade un movimiento a una obra.',
+    loadMore: 'Cargar más',
+  },
+  export: {
+    title: 'Exportar para tu gestoría',
+    spreadsheet: 'Una hoja con todos los movimientos',
+    spreadsheetHint: 'Base, IVA y total, en un CSV que se abre en Excel',
+    receipts: 'Todos los justificantes',
+    receiptsHint: 'Con el mismo número, en el mismo archivo ZIP',
+    share: 'Compartir archivo ZIP',
+    preparing: 'Preparando el archivo…',
+    failed: 'No hemos podido preparar el archivo. Inténtalo en un momento.',
+  },
+};

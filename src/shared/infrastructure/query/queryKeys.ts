@@ -58,6 +58,7 @@ const dependentTopics: Partial<Record<Topic, Topic[]>> = {
 export const socketEventTopics: Record<string, Topic> = {
   'budget:updated': 'budgets',
   'milestone:updated': 'contracts',
+  'money:updated': 'moneyEntries',
   'notification:new': 'notifications',
   'project:updated': 'projects',
   'report:deleted': 'reports',
