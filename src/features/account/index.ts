@@ -1,2 +1,2 @@
 export { accountScreens } from './routes';
-export const SettingsScreen = () => null;
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -1,2 +1,2 @@
 export { trainingScreens } from './routes';
-export const OperatorTrainingScreen = () => null;
+export { OperatorTrainingScreen } from './screens/OperatorTrainingScreen';
