@@ -1,6 +1,7 @@
 import type { ScreenDefinition } from '@/shared/navigation';
 import type { Course } from './api';
 import { CourseFormScreen } from './screens/CourseFormScreen';
+import { CourseProductsScreen } from './screens/CourseProductsScreen';
 import { CourseScreen } from './screens/CourseScreen';
 import { LessonFormScreen } from './screens/LessonFormScreen';
 import { LessonScreen } from './screens/LessonScreen';
@@ -11,6 +12,7 @@ declare module '@/shared/navigation' {
   interface StackRoutes {
     Training: undefined;
     Course: { courseId: string };
+    CourseProducts: { courseId: string };
     Lesson: { lessonId: string };
     OperatorCourse: { courseId: string };
     CourseForm: { course: Course } | undefined;
@@ -21,6 +23,7 @@ declare module '@/shared/navigation' {
 export const trainingScreens: ScreenDefinition[] = [
   { name: 'Training', component: TrainingScreen, audiences: ['contractor'] },
   { name: 'Course', component: CourseScreen, audiences: ['contractor'] },
+  { name: 'CourseProducts', component: CourseProductsScreen, audiences: ['contractor'] },
   { name: 'Lesson', component: LessonScreen, audiences: ['contractor'] },
   { name: 'OperatorCourse', component: OperatorCourseScreen, audiences: ['operator'] },
   { name: 'CourseForm', component: CourseFormScreen, audiences: ['operator'], isModal: true },

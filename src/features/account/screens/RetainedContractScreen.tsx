@@ -3,7 +3,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { sumAmounts } from '@/shared/domain/arithmetic';
+import { sumMoney } from '@/shared/domain/arithmetic';
 import { formatFullDate, formatMoney } from '@/shared/i18n/format';
 import { findInList } from '@/shared/infrastructure/query';
 import type { ScreenProps } from '@/shared/navigation';
@@ -26,8 +26,8 @@ function RecordContent({ snapshot, createdAt, expiresAt }: RetainedContract) {
           <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit>{formatMoney(snapshot.total)}</Text>
         </View>
         <View className="flex-row gap-3 rounded-xl bg-muted p-3">
-          <Figure label={t('account.retained.paid')} value={formatMoney(sumAmounts(milestones.map(item => item.paidAmount)))} />
-          <Figure label={t('account.retained.unpaid')} value={formatMoney(sumAmounts(milestones.map(item => item.balance)))} />
+          <Figure label={t('account.retained.paid')} value={formatMoney(sumMoney(milestones.map(item => item.paidAmount)))} />
+          <Figure label={t('account.retained.unpaid')} value={formatMoney(sumMoney(milestones.map(item => item.balance)))} />
         </View>
       </Card>
       <Notice icon={Archive} message={t('account.retained.keptUntil', dates)} />

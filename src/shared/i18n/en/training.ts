@@ -23,6 +23,7 @@ export const training = {
   nextLesson: 'Next lesson',
   backToCourse: 'Back to the course',
   products: 'Materials for this course',
+  allProducts: 'See all materials',
   empty: {
     title: 'No courses yet',
     message: 'Courses on how to choose and fit each material will appear here.',

@@ -25,6 +25,7 @@ export const training: typeof english = {
   nextLesson: 'Siguiente lección',
   backToCourse: 'Volver al curso',
   products: 'Materiales de este curso',
+  allProducts: 'Ver todos los materiales',
   empty: {
     title: 'Aún no hay cursos',
     message: 'Aquí aparecerán los cursos para elegir y colocar cada material.',
