@@ -28,7 +28,9 @@ test('a mistyped address is changed and confirmed', async ({ openApp }) => {
   await expect(phone.getText('Unconfirmed')).toHaveCount(0);
 });
 
-test('changing the password signs out the other phone only', async ({ openApp }) => {
+test('changing the password signs out the other phone only', async ({
+  openApp,
+}) => {
   const contractor = await registerContractor();
   const phone = await openApp(contractor);
   const otherPhone = await openApp();
@@ -45,10 +47,16 @@ test('changing the password signs out the other phone only', async ({ openApp })
   await expect(phone.getButton('Sign out')).toBeVisible();
 });
 
-test('the language stays after a restart, and reaches the server', async ({ openApp }) => {
+test('the language stays after a restart, and reaches the server', async ({
+  openApp,
+}) => {
   const phone = await openApp(await registerContractor());
   await openMoreLink(phone, 'settings');
-  const renewal = phone.page.waitForResponse(async response => response.url().endsWith('/auth/refresh') && response.request().headers()['accept-language'] === 'es');
+  const renewal = phone.page.waitForResponse(
+    async response =>
+      response.url().endsWith('/auth/refresh') &&
+      response.request().headers()['accept-language'] === 'es',
+  );
 
   await phone.tapText('Language');
   await phone.tapText('Español');
@@ -58,7 +66,9 @@ test('the language stays after a restart, and reaches the server', async ({ open
   await expect(phone.getText('Obras').first()).toBeVisible();
 });
 
-test('signing out with a queued write asks, and then discards it', async ({ openApp }) => {
+test('signing out with a queued write asks, and then discards it', async ({
+  openApp,
+}) => {
   const contractor = await registerContractor();
   const phone = await openApp(contractor);
   await phone.openTab('Clients');
@@ -91,7 +101,9 @@ test('the data export reaches the share sheet', async ({ openApp }) => {
     .toMatchObject({ name: expect.stringMatching(/^plomada_data_.*\.zip$/) });
 });
 
-test('deletion shows its receipt, clears the phone and blocks sign-in', async ({ openApp }) => {
+test('deletion shows its receipt, clears the phone and blocks sign-in', async ({
+  openApp,
+}) => {
   const { client } = await createRequestedMilestone();
   const { id, email } = client.session.user;
   const phone = await openApp(client);
@@ -108,10 +120,14 @@ test('deletion shows its receipt, clears the phone and blocks sign-in', async ({
   await phone.tapButton('Done');
   await signIn(phone, email, PASSWORD);
   await expect(phone.getText('The e-mail or password is wrong.')).toBeVisible();
-  expect(await phone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(id);
+  expect(
+    await phone.page.evaluate(() => JSON.stringify(localStorage)),
+  ).not.toContain(id);
 });
 
-test('a client opens the contract of an erased contractor', async ({ openApp }) => {
+test('a client opens the contract of an erased contractor', async ({
+  openApp,
+}) => {
   const phone = await openApp(await createRetainedContract());
   await phone.openTab('Settings');
 

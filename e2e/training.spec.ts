@@ -4,7 +4,9 @@ import { registerContractor } from './support/factories';
 import { openMoreLink } from './support/more';
 import { expect, test } from './support/test';
 
-test('a course that was opened can be finished offline, and its progress is sent later', async ({ openApp }) => {
+test('a course that was opened can be finished offline, and its progress is sent later', async ({
+  openApp,
+}) => {
   const contractor = await registerContractor();
   const phone = await openApp(contractor);
   await openMoreLink(phone, 'training');
@@ -23,7 +25,12 @@ test('a course that was opened can be finished offline, and its progress is sent
 
   await expect
     .poll(() => contractor.get('/lesson-progress'), { timeout: 30_000 })
-    .toMatchObject({ items: [{ title: 'Work out the quantity' }, { title: 'Prepare and prime' }] });
+    .toMatchObject({
+      items: [
+        { title: 'Work out the quantity' },
+        { title: 'Prepare and prime' },
+      ],
+    });
 });
 
 test('the video of a lesson plays', async ({ openApp }) => {
@@ -34,7 +41,12 @@ test('the video of a lesson plays', async ({ openApp }) => {
   await phone.tapButton('Video 1 of 2');
 
   const video = phone.page.locator('video');
-  await expect.poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime), { timeout: 30_000 }).toBeGreaterThan(0);
+  await expect
+    .poll(
+      () => video.evaluate((element: HTMLVideoElement) => element.currentTime),
+      { timeout: 30_000 },
+    )
+    .toBeGreaterThan(0);
 });
 
 test('a course and its products link to each other', async ({ openApp }) => {
@@ -43,16 +55,22 @@ test('a course and its products link to each other', async ({ openApp }) => {
   await phone.tapText('Laying porcelain tile');
 
   await phone.getButton(/€/).first().click();
-  await phone.getButton(/Laying porcelain tile/).last().click();
+  await phone
+    .getButton(/Laying porcelain tile/)
+    .last()
+    .click();
 
   await expect(phone.getButton('Start course')).toBeVisible();
 });
 
-test('a contractor sees a lesson only while the operator has it published', async ({ openApp }) => {
+test('a contractor sees a lesson only while the operator has it published', async ({
+  openApp,
+}) => {
   const title = `Microcement ${randomUUID().slice(0, 4)}`;
   const operatorPhone = await openApp(await Account.signInToDemo('operator'));
   const contractor = await registerContractor();
-  const listCourses = async () => JSON.stringify(await contractor.get('/courses'));
+  const listCourses = async () =>
+    JSON.stringify(await contractor.get('/courses'));
 
   await operatorPhone.openTab('Training');
   await operatorPhone.tapButton('New course');

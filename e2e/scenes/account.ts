@@ -8,8 +8,10 @@ import type { Scene } from './Scene';
 
 let retainedContractReader: Promise<Account> | undefined;
 
-const createContractClient = async () => (await createRequestedMilestone()).client;
-const openSettingsTab = (phone: Phone) => phone.openTab(phone.t('common.tabs.settings'));
+const createContractClient = async () =>
+  (await createRequestedMilestone()).client;
+const openSettingsTab = (phone: Phone) =>
+  phone.openTab(phone.t('common.tabs.settings'));
 
 /** The demo contractor's Settings, after a tap on the text of `key`. */
 function createSettingsScene(name: string, key: string): Scene {
@@ -45,9 +47,21 @@ async function submitDeletion(phone: Phone) {
 }
 
 export const accountScenes: Scene[] = [
-  { name: 'account-settings', account: 'contractor', open: phone => openMoreLink(phone, 'settings') },
-  { name: 'account-settings-unconfirmed-client', account: createContractClient, open: openSettingsTab },
-  { name: 'account-settings-operator', account: 'operator', open: openSettingsTab },
+  {
+    name: 'account-settings',
+    account: 'contractor',
+    open: phone => openMoreLink(phone, 'settings'),
+  },
+  {
+    name: 'account-settings-unconfirmed-client',
+    account: createContractClient,
+    open: openSettingsTab,
+  },
+  {
+    name: 'account-settings-operator',
+    account: 'operator',
+    open: openSettingsTab,
+  },
   createSettingsScene('profile', 'account.roles.contractor'),
   createSettingsScene('email', 'account.email.title'),
   createSettingsScene('password', 'account.password.change'),
@@ -62,7 +76,11 @@ export const accountScenes: Scene[] = [
     },
   },
   createSettingsScene('deletion', 'account.deletion.title'),
-  { name: 'account-deletion-question', account: createContractClient, open: submitDeletion },
+  {
+    name: 'account-deletion-question',
+    account: createContractClient,
+    open: submitDeletion,
+  },
   {
     name: 'account-deletion-receipt',
     account: createContractClient,

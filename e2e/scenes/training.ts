@@ -26,7 +26,9 @@ async function openLessonForm(phone: Phone) {
 }
 
 function stubEmptyList(phone: Phone, path: string) {
-  return phone.page.route(`**/api/v1${path}?*`, route => route.fulfill({ json: { items: [], nextCursor: null } }));
+  return phone.page.route(`**/api/v1${path}?*`, route =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
 }
 
 const contractorScenes: Record<string, Scene['open']> = {
@@ -75,7 +77,11 @@ const operatorScenes: Record<string, Scene['open']> = {
 };
 
 export const trainingScenes: Scene[] = [
-  ...Object.entries(contractorScenes).map(([name, open]): Scene => ({ name: `training-${name}`, account: 'contractor', open })),
+  ...Object.entries(contractorScenes).map(([name, open]): Scene => ({
+    name: `training-${name}`,
+    account: 'contractor',
+    open,
+  })),
   {
     name: 'training-loading',
     account: 'contractor',
@@ -85,5 +91,9 @@ export const trainingScenes: Scene[] = [
       await openMoreLink(phone, 'training');
     },
   },
-  ...Object.entries(operatorScenes).map(([name, open]): Scene => ({ name: `training-operator-${name}`, account: 'operator', open })),
+  ...Object.entries(operatorScenes).map(([name, open]): Scene => ({
+    name: `training-operator-${name}`,
+    account: 'operator',
+    open,
+  })),
 ];

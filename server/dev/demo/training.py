@@ -36,7 +36,9 @@ def _store_video(firm: DemoFirm) -> Media:
     return video
 
 
-def _build_lesson(firm: DemoFirm, title: str, body: str, diagram: str | None = None, has_video: bool = False) -> Lesson:
+def _build_lesson(
+    firm: DemoFirm, title: str, body: str, diagram: str | None = None, has_video: bool = False
+) -> Lesson:
     lesson = Lesson(title=title, body=body, is_published=True)
     if has_video:
         lesson.video = _store_video(firm)

@@ -4,5 +4,7 @@ export type DeletionTerms = Schemas['DeletionTermsResponse'];
 export type RetainedContract = Schemas['RetainedContractResponse'];
 
 export function fetchRetainedContracts(): Promise<RetainedContract[]> {
-  return fetchAllPages(query => api.get('/account/retained-contracts', { query }));
+  return fetchAllPages(query =>
+    api.get('/account/retained-contracts', { query }),
+  );
 }

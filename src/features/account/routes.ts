@@ -18,8 +18,24 @@ declare module '@/shared/navigation' {
 
 export const accountScreens: ScreenDefinition[] = [
   { name: 'Settings', component: SettingsScreen, audiences: ['contractor'] },
-  { name: 'DeleteAccount', component: DeleteAccountScreen, audiences: ['contractor', 'client', 'operator'] },
-  { name: 'DeletionReceipt', component: DeletionReceiptScreen, audiences: ['signedOut'] },
-  { name: 'RetainedContracts', component: RetainedContractsScreen, audiences: ['contractor', 'client'] },
-  { name: 'RetainedContract', component: RetainedContractScreen, audiences: ['contractor', 'client'] },
+  {
+    name: 'DeleteAccount',
+    component: DeleteAccountScreen,
+    audiences: ['contractor', 'client', 'operator'],
+  },
+  {
+    name: 'DeletionReceipt',
+    component: DeletionReceiptScreen,
+    audiences: ['signedOut'],
+  },
+  {
+    name: 'RetainedContracts',
+    component: RetainedContractsScreen,
+    audiences: ['contractor', 'client'],
+  },
+  {
+    name: 'RetainedContract',
+    component: RetainedContractScreen,
+    audiences: ['contractor', 'client'],
+  },
 ];

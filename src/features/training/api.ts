@@ -1,5 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
-import { api, buildPath, fetchAllPages, type Schemas } from '@/shared/infrastructure/api';
+import {
+  api,
+  buildPath,
+  fetchAllPages,
+  type Schemas,
+} from '@/shared/infrastructure/api';
 import { queryKeys } from '@/shared/infrastructure/query';
 import type { QueuedResource } from '@/shared/infrastructure/queue';
 
@@ -15,20 +20,25 @@ export const coursesQuery = queryOptions({
 
 export const operatorCoursesQuery = queryOptions({
   queryKey: [...queryKeys.training.all, 'operatorCourses'],
-  queryFn: () => fetchAllPages(query => api.get('/operator/courses', { query })),
+  queryFn: () =>
+    fetchAllPages(query => api.get('/operator/courses', { query })),
 });
 
 export function createLessonQuery(lessonId: string) {
   return queryOptions({
     queryKey: queryKeys.training.record(lessonId),
-    queryFn: () => api.get('/lessons/{lesson_id}', { path: { lesson_id: lessonId } }),
+    queryFn: () =>
+      api.get('/lessons/{lesson_id}', { path: { lesson_id: lessonId } }),
   });
 }
 
 export function createOperatorLessonQuery(lessonId: string) {
   return queryOptions({
     queryKey: [...queryKeys.training.all, 'operatorLesson', lessonId],
-    queryFn: () => api.get('/operator/lessons/{lesson_id}', { path: { lesson_id: lessonId } }),
+    queryFn: () =>
+      api.get('/operator/lessons/{lesson_id}', {
+        path: { lesson_id: lessonId },
+      }),
     // A form that started from a cached lesson would overwrite later edits.
     gcTime: 0,
   });
@@ -38,9 +48,14 @@ export async function fetchLessonProgress(): Promise<LessonProgress[]> {
   return (await api.get('/lesson-progress')).items;
 }
 
-export const lessonProgressResource: QueuedResource<LessonProgress, Schemas['LessonProgressRequest']> = {
+export const lessonProgressResource: QueuedResource<
+  LessonProgress,
+  Schemas['LessonProgressRequest']
+> = {
   topic: 'lessonProgress',
   toBody: ({ isDone }) => ({ isDone }),
-  getTarget: ({ id }) => ({ path: buildPath('/lessons/{lesson_id}/progress', { lesson_id: id }) }),
+  getTarget: ({ id }) => ({
+    path: buildPath('/lessons/{lesson_id}/progress', { lesson_id: id }),
+  }),
   getLabel: ({ title }) => title,
 };

@@ -23,9 +23,27 @@ declare module '@/shared/navigation' {
 export const trainingScreens: ScreenDefinition[] = [
   { name: 'Training', component: TrainingScreen, audiences: ['contractor'] },
   { name: 'Course', component: CourseScreen, audiences: ['contractor'] },
-  { name: 'CourseProducts', component: CourseProductsScreen, audiences: ['contractor'] },
+  {
+    name: 'CourseProducts',
+    component: CourseProductsScreen,
+    audiences: ['contractor'],
+  },
   { name: 'Lesson', component: LessonScreen, audiences: ['contractor'] },
-  { name: 'OperatorCourse', component: OperatorCourseScreen, audiences: ['operator'] },
-  { name: 'CourseForm', component: CourseFormScreen, audiences: ['operator'], isModal: true },
-  { name: 'LessonForm', component: LessonFormScreen, audiences: ['operator'], isModal: true },
+  {
+    name: 'OperatorCourse',
+    component: OperatorCourseScreen,
+    audiences: ['operator'],
+  },
+  {
+    name: 'CourseForm',
+    component: CourseFormScreen,
+    audiences: ['operator'],
+    isModal: true,
+  },
+  {
+    name: 'LessonForm',
+    component: LessonFormScreen,
+    audiences: ['operator'],
+    isModal: true,
+  },
 ];

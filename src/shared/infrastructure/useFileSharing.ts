@@ -26,7 +26,12 @@ type Options<Variables> = {
  * A mutation that requests a file, polls until it is ready, downloads it and opens the share
  * sheet. Unmounting abandons it. The caller shows its error.
  */
-export function useFileSharing<Variables = void>({ contentType, failureMessage, requestFile, fetchFile }: Options<Variables>) {
+export function useFileSharing<Variables = void>({
+  contentType,
+  failureMessage,
+  requestFile,
+  fetchFile,
+}: Options<Variables>) {
   const { fileSystem, shareSheet } = useDeviceServices();
   const isMountedRef = useRef(false);
   useEffect(() => {
@@ -39,7 +44,11 @@ export function useFileSharing<Variables = void>({ contentType, failureMessage, 
   async function generateFile(variables: Variables) {
     const deadline = Date.now() + GENERATION_TIMEOUT_MS;
     let file = await requestFile(variables);
-    while (file.state === 'pending' && isMountedRef.current && Date.now() < deadline) {
+    while (
+      file.state === 'pending' &&
+      isMountedRef.current &&
+      Date.now() < deadline
+    ) {
       await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
       file = await fetchFile(file.id);
     }

@@ -29,32 +29,67 @@ export function AccountSection() {
         <Row
           leading={<Avatar name={user.name} />}
           title={user.name}
-          caption={user.phone ? `${roleLabel} · ${formatPhone(user.phone)}` : roleLabel}
+          caption={
+            user.phone ? `${roleLabel} · ${formatPhone(user.phone)}` : roleLabel
+          }
           onPress={() => setOpenSheet('profile')}
         />
       </RowGroup>
       {!user.isEmailConfirmed && (
-        <Notice tone="warning" icon={MailWarning} message={t('account.confirmation.notice')} onPress={() => setOpenSheet('confirmation')} />
+        <Notice
+          tone="warning"
+          icon={MailWarning}
+          message={t('account.confirmation.notice')}
+          onPress={() => setOpenSheet('confirmation')}
+        />
       )}
 
       <SectionTitle title={t('account.sections.account')} />
       <RowGroup>
         {user.role === 'contractor' && (
-          <Row icon={Building2} tone="success" title={t('account.company.title')} caption={t('account.company.caption')} onPress={() => navigation.navigate('CompanyProfile')} />
+          <Row
+            icon={Building2}
+            tone="success"
+            title={t('account.company.title')}
+            caption={t('account.company.caption')}
+            onPress={() => navigation.navigate('CompanyProfile')}
+          />
         )}
         <Row
           icon={Mail}
           title={t('account.email.title')}
           caption={user.email}
-          trailing={user.isEmailConfirmed ? undefined : <Pill tone="warning" label={t('account.confirmation.unconfirmed')} />}
+          trailing={
+            user.isEmailConfirmed ? undefined : (
+              <Pill
+                tone="warning"
+                label={t('account.confirmation.unconfirmed')}
+              />
+            )
+          }
           onPress={() => setOpenSheet('email')}
         />
-        <Row icon={KeyRound} tone="neutral" title={t('account.password.change')} onPress={() => setOpenSheet('password')} />
+        <Row
+          icon={KeyRound}
+          tone="neutral"
+          title={t('account.password.change')}
+          onPress={() => setOpenSheet('password')}
+        />
       </RowGroup>
 
       {openSheet === 'profile' && <ProfileSheet onClose={closeSheet} />}
-      {openSheet === 'email' && <EmailSheet onChanged={() => setOpenSheet('confirmation')} onClose={closeSheet} />}
-      {openSheet === 'confirmation' && <EmailConfirmationSheet onChangeEmail={() => setOpenSheet('email')} onClose={closeSheet} />}
+      {openSheet === 'email' && (
+        <EmailSheet
+          onChanged={() => setOpenSheet('confirmation')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'confirmation' && (
+        <EmailConfirmationSheet
+          onChangeEmail={() => setOpenSheet('email')}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'password' && <PasswordSheet onClose={closeSheet} />}
     </>
   );

@@ -14,12 +14,17 @@ export function DataExportRow() {
     contentType: 'application/zip',
     failureMessage: t('account.export.failed'),
     requestFile: () => api.post('/account/exports'),
-    fetchFile: id => api.get('/account/exports/{export_id}', { path: { export_id: id } }),
+    fetchFile: id =>
+      api.get('/account/exports/{export_id}', { path: { export_id: id } }),
   });
-  const idleCaption = isOnline ? t('account.export.caption') : t('common.needsConnection');
+  const idleCaption = isOnline
+    ? t('account.export.caption')
+    : t('common.needsConnection');
 
   function exportData() {
-    mutate(undefined, { onError: error => showToast(getErrorMessage(error), { isError: true }) });
+    mutate(undefined, {
+      onError: error => showToast(getErrorMessage(error), { isError: true }),
+    });
   }
 
   return (
@@ -27,7 +32,14 @@ export function DataExportRow() {
       icon={Download}
       title={t('account.export.title')}
       caption={isPending ? t('account.export.preparing') : idleCaption}
-      trailing={isPending ? <ActivityIndicator aria-label={t('common.loading')} color={colors.link} /> : undefined}
+      trailing={
+        isPending ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.link}
+          />
+        ) : undefined
+      }
       isDisabled={!isOnline}
       onPress={isPending ? undefined : exportData}
     />

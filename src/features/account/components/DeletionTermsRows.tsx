@@ -11,12 +11,26 @@ export function DeletionTermsRows({ terms }: { terms: DeletionTerms }) {
   const { retainedContractCount: count, retentionYears: years } = terms;
   return (
     <RowGroup>
-      <Row icon={CalendarClock} title={t('account.deletion.erasedBy', { date: formatFullDate(terms.completesBy) })} caption={t('account.deletion.erasedByCaption')} />
+      <Row
+        icon={CalendarClock}
+        title={t('account.deletion.erasedBy', {
+          date: formatFullDate(terms.completesBy),
+        })}
+        caption={t('account.deletion.erasedByCaption')}
+      />
       <Row
         icon={Archive}
         tone="warning"
-        title={count > 0 ? t('account.deletion.kept', { count, years }) : t('account.deletion.noneKept')}
-        caption={t(count > 0 ? 'account.deletion.keptCaption' : 'account.deletion.noneKeptCaption')}
+        title={
+          count > 0
+            ? t('account.deletion.kept', { count, years })
+            : t('account.deletion.noneKept')
+        }
+        caption={t(
+          count > 0
+            ? 'account.deletion.keptCaption'
+            : 'account.deletion.noneKeptCaption',
+        )}
       />
     </RowGroup>
   );

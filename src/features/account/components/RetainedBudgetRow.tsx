@@ -4,7 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateLineAmounts } from '@/shared/domain/arithmetic';
-import { formatDecimal, formatFullDate, formatMoney, formatPercent, formatUnit } from '@/shared/i18n/format';
+import {
+  formatDecimal,
+  formatFullDate,
+  formatMoney,
+  formatPercent,
+  formatUnit,
+} from '@/shared/i18n/format';
 import type { Schemas } from '@/shared/infrastructure/api';
 import { Card, Figure, Row, RowGroup, Sheet, Text } from '@/shared/ui';
 
@@ -19,35 +25,73 @@ function LineRow({ line }: { line: Schemas['SnapshotLine'] }) {
     <Row
       title={line.description}
       caption={details.filter(Boolean).join(' · ')}
-      trailing={<Text variant="label" isTabular>{formatMoney(calculateLineAmounts(line).net)}</Text>}
+      trailing={
+        <Text variant="label" isTabular>
+          {formatMoney(calculateLineAmounts(line).net)}
+        </Text>
+      }
     />
   );
 }
 
 /** Opens the budget's totals and lines. */
-export function RetainedBudgetRow({ budget }: { budget: Schemas['SnapshotBudget'] }) {
+export function RetainedBudgetRow({
+  budget,
+}: {
+  budget: Schemas['SnapshotBudget'];
+}) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { kind, version, approvedAt, approvalChannel, approverName } = budget;
-  const title = t(kind === 'budget' ? 'account.retained.budget' : 'account.retained.changeOrder', { version });
+  const title = t(
+    kind === 'budget'
+      ? 'account.retained.budget'
+      : 'account.retained.changeOrder',
+    { version },
+  );
   const approval = [
-    approvedAt && t('account.retained.approvedOn', { date: formatFullDate(approvedAt) }),
+    approvedAt &&
+      t('account.retained.approvedOn', { date: formatFullDate(approvedAt) }),
     approvalChannel === 'app' ? approverName : t('account.retained.recorded'),
-  ].filter(Boolean).join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <>
-      <Row icon={FileText} title={title} caption={approval} trailing={<Text variant="label" isTabular>{formatMoney(budget.total)}</Text>} onPress={() => setIsOpen(true)} />
+      <Row
+        icon={FileText}
+        title={title}
+        caption={approval}
+        trailing={
+          <Text variant="label" isTabular>
+            {formatMoney(budget.total)}
+          </Text>
+        }
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <Sheet title={title} subtitle={approval} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={title}
+          subtitle={approval}
+          onClose={() => setIsOpen(false)}
+        >
           <Card>
             <View className="flex-row gap-3">
-              <Figure label={t('account.retained.subtotal')} value={formatMoney(budget.subtotal)} />
-              <Figure label={t('account.retained.vat')} value={formatMoney(budget.vatTotal)} />
+              <Figure
+                label={t('account.retained.subtotal')}
+                value={formatMoney(budget.subtotal)}
+              />
+              <Figure
+                label={t('account.retained.vat')}
+                value={formatMoney(budget.vatTotal)}
+              />
             </View>
           </Card>
           <RowGroup>
-            {budget.lines.map((line, index) => <LineRow key={index} line={line} />)}
+            {budget.lines.map((line, index) => (
+              <LineRow key={index} line={line} />
+            ))}
           </RowGroup>
         </Sheet>
       )}

@@ -8,16 +8,31 @@ import type { Schemas } from '@/shared/infrastructure/api';
 import { Pill, Row, RowGroup, Sheet } from '@/shared/ui';
 
 /** Opens the milestone's payments and history. */
-export function RetainedMilestoneRow({ milestone }: { milestone: Schemas['MilestoneRecord'] }) {
+export function RetainedMilestoneRow({
+  milestone,
+}: {
+  milestone: Schemas['MilestoneRecord'];
+}) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { title, amount, state, payments } = milestone;
 
   return (
     <>
-      <Row icon={Flag} tone={state === 'paid' ? 'success' : 'info'} title={title} caption={formatMoney(amount)} trailing={<MilestonePill state={state} />} onPress={() => setIsOpen(true)} />
+      <Row
+        icon={Flag}
+        tone={state === 'paid' ? 'success' : 'info'}
+        title={title}
+        caption={formatMoney(amount)}
+        trailing={<MilestonePill state={state} />}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <Sheet title={title} subtitle={formatMoney(amount)} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={title}
+          subtitle={formatMoney(amount)}
+          onClose={() => setIsOpen(false)}
+        >
           {payments.length > 0 && (
             <RowGroup>
               {payments.map(payment => (
@@ -27,7 +42,11 @@ export function RetainedMilestoneRow({ milestone }: { milestone: Schemas['Milest
                   tone={payment.reversedAt ? 'neutral' : 'success'}
                   title={formatMoney(payment.amount)}
                   caption={`${t(`contracts.payment.methods.${payment.method}`)} · ${formatFullDate(payment.date)}`}
-                  trailing={payment.reversedAt && <Pill label={t('contracts.payment.reversed')} />}
+                  trailing={
+                    payment.reversedAt && (
+                      <Pill label={t('contracts.payment.reversed')} />
+                    )
+                  }
                 />
               ))}
             </RowGroup>

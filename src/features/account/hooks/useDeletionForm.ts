@@ -28,7 +28,9 @@ export function useDeletionForm() {
       const terms = await api.post('/account/deletion', { body });
       await Promise.all([
         queue.clear(),
-        session.endSession({ initialRoute: { name: 'DeletionReceipt', params: { email, terms } } }),
+        session.endSession({
+          initialRoute: { name: 'DeletionReceipt', params: { email, terms } },
+        }),
       ]);
     }
   });

@@ -4,7 +4,20 @@ import { FormError, FormPasswordField } from '@/shared/forms';
 import { api } from '@/shared/infrastructure/api';
 import { queryKeys } from '@/shared/infrastructure/query';
 import { useCurrentUser } from '@/shared/infrastructure/session';
-import { BottomBar, Button, ConnectionHint, Header, Notice, QueryView, RowGroup, RowsSkeleton, Screen, ScrollContent, SectionTitle, Text } from '@/shared/ui';
+import {
+  BottomBar,
+  Button,
+  ConnectionHint,
+  Header,
+  Notice,
+  QueryView,
+  RowGroup,
+  RowsSkeleton,
+  Screen,
+  ScrollContent,
+  SectionTitle,
+  Text,
+} from '@/shared/ui';
 import { DataExportRow } from '../components/DataExportRow';
 import { DeletionTermsRows } from '../components/DeletionTermsRows';
 import { useDeletionForm } from '../hooks/useDeletionForm';
@@ -24,19 +37,36 @@ export function DeleteAccountScreen() {
       <ScrollContent>
         <Notice tone="destructive" message={t('account.deletion.warning')} />
         <Text>{t(`account.deletion.scope.${role}`)}</Text>
-        <QueryView isInline query={termsQuery} skeleton={<RowsSkeleton count={2} />}>
+        <QueryView
+          isInline
+          query={termsQuery}
+          skeleton={<RowsSkeleton count={2} />}
+        >
           {terms => <DeletionTermsRows terms={terms} />}
         </QueryView>
         <SectionTitle title={t('account.deletion.exportFirst')} />
         <RowGroup>
           <DataExportRow />
         </RowGroup>
-        <FormPasswordField form={form} name="password" label={t('account.password.current')} autoComplete="current-password" onSubmitEditing={submit} className="mt-1" />
+        <FormPasswordField
+          form={form}
+          name="password"
+          label={t('account.password.current')}
+          autoComplete="current-password"
+          onSubmitEditing={submit}
+          className="mt-1"
+        />
       </ScrollContent>
       <BottomBar>
         <FormError form={form} />
         <ConnectionHint />
-        <Button variant="destructive" label={t('account.deletion.title')} needsConnection isLoading={isSubmitting} onPress={submit} />
+        <Button
+          variant="destructive"
+          label={t('account.deletion.title')}
+          needsConnection
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
       </BottomBar>
     </Screen>
   );

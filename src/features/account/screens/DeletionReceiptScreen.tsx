@@ -2,10 +2,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
-import { BottomBar, Button, IconTile, Screen, ScrollContent, Text } from '@/shared/ui';
+import {
+  BottomBar,
+  Button,
+  IconTile,
+  Screen,
+  ScrollContent,
+  Text,
+} from '@/shared/ui';
 import { DeletionTermsRows } from '../components/DeletionTermsRows';
 
-export function DeletionReceiptScreen({ route }: ScreenProps<'DeletionReceipt'>) {
+export function DeletionReceiptScreen({
+  route,
+}: ScreenProps<'DeletionReceipt'>) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { email, terms } = route.params;

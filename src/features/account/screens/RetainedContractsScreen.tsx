@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@/shared/i18n/format';
 import { useCurrentUser } from '@/shared/infrastructure/session';
 import { useStackNavigation } from '@/shared/navigation';
-import { EmptyState, Header, List, Notice, QueryView, Row, Screen, Text } from '@/shared/ui';
+import {
+  EmptyState,
+  Header,
+  List,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  Text,
+} from '@/shared/ui';
 import { useRetainedContracts } from '../hooks/useRetainedContracts';
 
 export function RetainedContractsScreen() {
@@ -21,15 +30,34 @@ export function RetainedContractsScreen() {
             variant="rows"
             items={records}
             onRefresh={query.refetch}
-            header={records.length > 0 && <Notice message={t('account.retained.explanation')} />}
-            empty={<EmptyState icon={Archive} tone="neutral" title={t('account.retained.empty')} message={t('account.retained.explanation')} />}
+            header={
+              records.length > 0 && (
+                <Notice message={t('account.retained.explanation')} />
+              )
+            }
+            empty={
+              <EmptyState
+                icon={Archive}
+                tone="neutral"
+                title={t('account.retained.empty')}
+                message={t('account.retained.explanation')}
+              />
+            }
             renderItem={({ id, snapshot }) => (
               <Row
                 icon={FileText}
                 title={snapshot.projectName}
-                caption={isContractor ? snapshot.clientName : snapshot.companyName}
-                trailing={<Text variant="label" isTabular>{formatMoney(snapshot.total)}</Text>}
-                onPress={() => navigation.navigate('RetainedContract', { recordId: id })}
+                caption={
+                  isContractor ? snapshot.clientName : snapshot.companyName
+                }
+                trailing={
+                  <Text variant="label" isTabular>
+                    {formatMoney(snapshot.total)}
+                  </Text>
+                }
+                onPress={() =>
+                  navigation.navigate('RetainedContract', { recordId: id })
+                }
               />
             )}
           />

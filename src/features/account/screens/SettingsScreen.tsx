@@ -5,7 +5,16 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '@/shared/navigation';
-import { Button, Header, Row, RowGroup, Screen, ScrollContent, SectionTitle, TabHeader } from '@/shared/ui';
+import {
+  Button,
+  Header,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionTitle,
+  TabHeader,
+} from '@/shared/ui';
 import { AccountSection } from '../components/AccountSection';
 import { DataExportRow } from '../components/DataExportRow';
 import { PreferencesSection } from '../components/PreferencesSection';
@@ -18,7 +27,8 @@ export function SettingsScreen() {
   const navigation = useStackNavigation();
   const signOut = useSignOut();
   const retainedCount = useRetainedContracts().data?.length ?? 0;
-  const ScreenHeader = use(BottomTabBarHeightContext) === undefined ? Header : TabHeader;
+  const ScreenHeader =
+    use(BottomTabBarHeightContext) === undefined ? Header : TabHeader;
 
   return (
     <Screen header={<ScreenHeader title={t('common.tabs.settings')} />}>
@@ -28,12 +38,29 @@ export function SettingsScreen() {
         <SectionTitle title={t('account.sections.data')} />
         <RowGroup>
           {retainedCount > 0 && (
-            <Row icon={Archive} tone="warning" title={t('account.retained.title')} caption={t('account.retained.count', { count: retainedCount })} onPress={() => navigation.navigate('RetainedContracts')} />
+            <Row
+              icon={Archive}
+              tone="warning"
+              title={t('account.retained.title')}
+              caption={t('account.retained.count', { count: retainedCount })}
+              onPress={() => navigation.navigate('RetainedContracts')}
+            />
           )}
           <DataExportRow />
-          <Row icon={Trash2} tone="destructive" title={t('account.deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+          <Row
+            icon={Trash2}
+            tone="destructive"
+            title={t('account.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </RowGroup>
-        <Button variant="secondary" icon={LogOut} label={t('account.signOut.action')} onPress={signOut} className="mt-2" />
+        <Button
+          variant="secondary"
+          icon={LogOut}
+          label={t('account.signOut.action')}
+          onPress={signOut}
+          className="mt-2"
+        />
       </ScrollContent>
     </Screen>
   );

@@ -6,7 +6,11 @@ import { SignedInOnly } from './SignedInOnly';
 import { createStoreWithQueuedWrite, listQueuedWrites } from './queuedWrite';
 
 const USER = buildUser('contractor');
-const UNCONFIRMED_USER = { ...USER, email: 'new@plomada.example', isEmailConfirmed: false };
+const UNCONFIRMED_USER = {
+  ...USER,
+  email: 'new@plomada.example',
+  isEmailConfirmed: false,
+};
 
 function renderSettings({ routes, ...options }: RenderOptions = {}) {
   return renderScreen(<SettingsScreen />, {
@@ -37,19 +41,25 @@ test.each([
 ] as const)('a %s has the links %j', async (audience, expectedLinks) => {
   await renderSettings({ audience });
 
-  const links = ['Company profile', 'Notifications'].filter(title => screen.queryByText(title));
+  const links = ['Company profile', 'Notifications'].filter(title =>
+    screen.queryByText(title),
+  );
 
   expect(links).toEqual(expectedLinks);
 });
 
 test('a saved profile shows at once', async () => {
-  await renderSettings({ routes: { 'PUT /account/profile': ({ body }) => ({ ...USER, ...body }) } });
+  await renderSettings({
+    routes: { 'PUT /account/profile': ({ body }) => ({ ...USER, ...body }) },
+  });
 
   fireEvent.press(screen.getByText(USER.name));
   await fillField('Phone', '612345678');
   await pressButton('Save');
 
-  expect(await screen.findByText('Contractor · 612 34 56 78')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Contractor · 612 34 56 78'),
+  ).toBeOnTheScreen();
 });
 
 test('changing the address asks for the code that was sent to it', async () => {
@@ -60,12 +70,17 @@ test('changing the address asks for the code that was sent to it', async () => {
   await fillField('Current password', 'old password');
   await pressButton('Change address');
 
-  expect(await screen.findByText('We sent a 6-digit code to new@plomada.example')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('We sent a 6-digit code to new@plomada.example'),
+  ).toBeOnTheScreen();
 });
 
 test('the right code removes the unconfirmed mark', async () => {
   await renderSettings({
-    routes: { 'POST /auth/refresh': { token: 'token', user: UNCONFIRMED_USER }, 'POST /auth/confirm-email': USER },
+    routes: {
+      'POST /auth/refresh': { token: 'token', user: UNCONFIRMED_USER },
+      'POST /auth/confirm-email': USER,
+    },
   });
 
   fireEvent.press(await screen.findByText(/^Confirm your e-mail address to/));
@@ -77,7 +92,9 @@ test('the right code removes the unconfirmed mark', async () => {
 });
 
 test('changing the password stores the new token', async () => {
-  const { services } = await renderSettings({ routes: { 'PUT /account/password': { token: 'new token', user: USER } } });
+  const { services } = await renderSettings({
+    routes: { 'PUT /account/password': { token: 'new token', user: USER } },
+  });
 
   await changePassword();
 
@@ -87,7 +104,9 @@ test('changing the password stores the new token', async () => {
 
 test('a wrong current password shows at its field', async () => {
   const fieldErrors = { password: 'This password is wrong.' };
-  await renderSettings({ routes: { 'PUT /account/password': new StubFailure(422, { fieldErrors }) } });
+  await renderSettings({
+    routes: { 'PUT /account/password': new StubFailure(422, { fieldErrors }) },
+  });
 
   await changePassword();
 
@@ -104,27 +123,46 @@ test('choosing a language translates the screen', async () => {
 });
 
 test('the export opens the share sheet once its file is ready', async () => {
-  const pendingExport = { id: '1', state: 'pending', fileName: 'data.zip', url: null };
+  const pendingExport = {
+    id: '1',
+    state: 'pending',
+    fileName: 'data.zip',
+    url: null,
+  };
   const { services } = await renderSettings({
     routes: {
       'POST /account/exports': pendingExport,
-      'GET /account/exports/1': { ...pendingExport, state: 'ready', url: 'http://files.test/data.zip' },
+      'GET /account/exports/1': {
+        ...pendingExport,
+        state: 'ready',
+        url: 'http://files.test/data.zip',
+      },
     },
   });
 
   fireEvent.press(screen.getByText('Export my data'));
 
   await waitFor(() =>
-    expect(services.shareSheet.shareFile).toHaveBeenCalledWith({ uri: 'file:///cache/data.zip', name: 'data.zip', contentType: 'application/zip' }),
+    expect(services.shareSheet.shareFile).toHaveBeenCalledWith({
+      uri: 'file:///cache/data.zip',
+      name: 'data.zip',
+      contentType: 'application/zip',
+    }),
   );
 });
 
 test('a failed export says so', async () => {
-  await renderSettings({ routes: { 'POST /account/exports': { id: '1', state: 'failed', url: null } } });
+  await renderSettings({
+    routes: {
+      'POST /account/exports': { id: '1', state: 'failed', url: null },
+    },
+  });
 
   fireEvent.press(screen.getByText('Export my data'));
 
-  expect(await screen.findByText('We could not prepare your file. Try again.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('We could not prepare your file. Try again.'),
+  ).toBeOnTheScreen();
 });
 
 test('staying signed in keeps the queued writes', async () => {
@@ -140,11 +178,18 @@ test('staying signed in keeps the queued writes', async () => {
 
 test('signing out offline discards the queue and the token', async () => {
   const keyValueStore = await createStoreWithQueuedWrite();
-  const { services } = await renderScreen(<SignedInOnly><SettingsScreen /></SignedInOnly>, { isOnline: false, services: { keyValueStore } });
+  const { services } = await renderScreen(
+    <SignedInOnly>
+      <SettingsScreen />
+    </SignedInOnly>,
+    { isOnline: false, services: { keyValueStore } },
+  );
 
   await pressButton('Sign out');
   await pressButton('Discard and sign out');
 
-  await waitFor(async () => expect(await services.tokenStore.getToken()).toBeNull());
+  await waitFor(async () =>
+    expect(await services.tokenStore.getToken()).toBeNull(),
+  );
   expect(await listQueuedWrites(keyValueStore)).toEqual([]);
 });

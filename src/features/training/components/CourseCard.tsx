@@ -14,7 +14,10 @@ export function CourseCard({ course, onPress }: Props) {
   const { lessons, doneCount = 0 } = course;
   const count = lessons.length;
   const isCompleted = count > 0 && doneCount === count;
-  const minutes = lessons.reduce((sum, lesson) => sum + lesson.readingMinutes, 0);
+  const minutes = lessons.reduce(
+    (sum, lesson) => sum + lesson.readingMinutes,
+    0,
+  );
 
   return (
     <Card isFlush onPress={onPress}>
@@ -30,14 +33,28 @@ export function CourseCard({ course, onPress }: Props) {
         </View>
         {doneCount > 0 && (
           <View className="flex-row items-center gap-3">
-            <ProgressBar label={t('training.progress')} percent={(100 * doneCount) / count} fillClassName={isCompleted ? 'bg-success-bar' : 'bg-primary'} className="flex-1" />
-            <Text variant="caption" isTabular>{t('training.doneOfTotal', { doneCount, count })}</Text>
+            <ProgressBar
+              label={t('training.progress')}
+              percent={(100 * doneCount) / count}
+              fillClassName={isCompleted ? 'bg-success-bar' : 'bg-primary'}
+              className="flex-1"
+            />
+            <Text variant="caption" isTabular>
+              {t('training.doneOfTotal', { doneCount, count })}
+            </Text>
           </View>
         )}
       </View>
       <View className="absolute left-3 right-3 top-3 flex-row flex-wrap justify-between gap-2">
-        {count > 0 && <Pill icon={BookOpen} label={`${t('training.lessonCount', { count })} · ${t('training.minutes', { count: minutes })}`} />}
-        {isCompleted && <Pill tone="success" icon={Check} label={t('training.completed')} />}
+        {count > 0 && (
+          <Pill
+            icon={BookOpen}
+            label={`${t('training.lessonCount', { count })} · ${t('training.minutes', { count: minutes })}`}
+          />
+        )}
+        {isCompleted && (
+          <Pill tone="success" icon={Check} label={t('training.completed')} />
+        )}
       </View>
     </Card>
   );

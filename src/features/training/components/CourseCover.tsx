@@ -10,8 +10,18 @@ type Props = { cover: Course['cover']; className: string; iconSize?: number };
 /** Sized by `className`. */
 export function CourseCover({ cover, className, iconSize = 40 }: Props) {
   return (
-    <View aria-hidden className={clsx('items-center justify-center overflow-hidden bg-info-fill', className)}>
-      {cover ? <MediaImage media={cover} className="h-full w-full" /> : <Icon icon={GraduationCap} color="info" size={iconSize} />}
+    <View
+      aria-hidden
+      className={clsx(
+        'items-center justify-center overflow-hidden bg-info-fill',
+        className,
+      )}
+    >
+      {cover ? (
+        <MediaImage media={cover} className="h-full w-full" />
+      ) : (
+        <Icon icon={GraduationCap} color="info" size={iconSize} />
+      )}
     </View>
   );
 }

@@ -19,11 +19,21 @@ export function CourseProducts({ courseId }: { courseId: string }) {
       <SectionTitle title={t('training.products')} />
       <RowGroup>
         {products.slice(0, PREVIEW_COUNT).map(product => (
-          <ProductRow key={product.id} product={product} onPress={() => navigation.navigate('Product', { productId: product.id })} />
+          <ProductRow
+            key={product.id}
+            product={product}
+            onPress={() =>
+              navigation.navigate('Product', { productId: product.id })
+            }
+          />
         ))}
       </RowGroup>
       {products.length > PREVIEW_COUNT && (
-        <Button variant="link" label={t('training.allProducts')} onPress={() => navigation.navigate('CourseProducts', { courseId })} />
+        <Button
+          variant="link"
+          label={t('training.allProducts')}
+          onPress={() => navigation.navigate('CourseProducts', { courseId })}
+        />
       )}
     </>
   );

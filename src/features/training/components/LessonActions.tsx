@@ -15,28 +15,53 @@ export function LessonActions({ course, lesson }: Props) {
   const navigation = useStackNavigation();
   const { updateRecord } = useRecordWriter(lessonProgressResource);
   const { mutate: setIsDone } = useMutation({
-    mutationFn: (isDone: boolean) => updateRecord({ id: lesson.id, title: lesson.title, isDone }),
+    mutationFn: (isDone: boolean) =>
+      updateRecord({ id: lesson.id, title: lesson.title, isDone }),
   });
-  const followingLesson = course.lessons[course.lessons.indexOf(lesson) + 1] ?? course.nextLesson;
+  const followingLesson =
+    course.lessons[course.lessons.indexOf(lesson) + 1] ?? course.nextLesson;
 
   if (!lesson.isDone) {
     return (
       <BottomBar>
-        <Button icon={Check} label={t('training.markDone')} onPress={() => setIsDone(true)} />
+        <Button
+          icon={Check}
+          label={t('training.markDone')}
+          onPress={() => setIsDone(true)}
+        />
       </BottomBar>
     );
   }
   return (
     <BottomBar>
       <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
-        <Pill tone="success" icon={Check} label={t(course.nextLesson ? 'training.done' : 'training.courseCompleted')} />
+        <Pill
+          tone="success"
+          icon={Check}
+          label={t(
+            course.nextLesson ? 'training.done' : 'training.courseCompleted',
+          )}
+        />
         <PendingPill recordId={lesson.id} />
-        <Button variant="link" label={t('training.markNotDone')} onPress={() => setIsDone(false)} className="ml-auto" />
+        <Button
+          variant="link"
+          label={t('training.markNotDone')}
+          onPress={() => setIsDone(false)}
+          className="ml-auto"
+        />
       </View>
       {followingLesson ? (
-        <Button label={t('training.nextLesson')} onPress={() => navigation.replace('Lesson', { lessonId: followingLesson.id })} />
+        <Button
+          label={t('training.nextLesson')}
+          onPress={() =>
+            navigation.replace('Lesson', { lessonId: followingLesson.id })
+          }
+        />
       ) : (
-        <Button label={t('training.backToCourse')} onPress={() => navigation.popTo('Course', { courseId: course.id })} />
+        <Button
+          label={t('training.backToCourse')}
+          onPress={() => navigation.popTo('Course', { courseId: course.id })}
+        />
       )}
     </BottomBar>
   );

@@ -27,21 +27,73 @@ export function LessonForm({ courseId, lesson }: Props) {
   return (
     <FormScreen
       controller={controller}
-      title={t(lesson ? 'training.operator.editLesson' : 'training.operator.newLesson')}
-      action={<IconButton icon={Eye} label={t('training.form.preview')} onPress={() => setPreviewBody(form.getValues('body').trim())} />}
-      submitLabel={t(isPublished.value ? 'training.form.saveAndPublish' : 'training.form.saveDraft')}
+      title={t(
+        lesson ? 'training.operator.editLesson' : 'training.operator.newLesson',
+      )}
+      action={
+        <IconButton
+          icon={Eye}
+          label={t('training.form.preview')}
+          onPress={() => setPreviewBody(form.getValues('body').trim())}
+        />
+      }
+      submitLabel={t(
+        isPublished.value
+          ? 'training.form.saveAndPublish'
+          : 'training.form.saveDraft',
+      )}
       needsConnection
     >
-      <FormTextField form={form} name="title" label={t('training.form.title')} nextField="body" />
-      <FormTextField form={form} name="body" label={t('training.form.body')} hint={t('training.form.bodyHint')} multiline style={{ minHeight: BODY_MIN_HEIGHT }} />
-      <MediaListField kind="photo" label={t('training.form.photos')} isOptional maxCount={MAX_IMAGE_COUNT} value={images.value} onChange={images.onChange} />
-      <MediaListField kind="video" label={t('training.video')} isOptional maxCount={1} value={videos.value} onChange={videos.onChange} />
+      <FormTextField
+        form={form}
+        name="title"
+        label={t('training.form.title')}
+        nextField="body"
+      />
+      <FormTextField
+        form={form}
+        name="body"
+        label={t('training.form.body')}
+        hint={t('training.form.bodyHint')}
+        multiline
+        style={{ minHeight: BODY_MIN_HEIGHT }}
+      />
+      <MediaListField
+        kind="photo"
+        label={t('training.form.photos')}
+        isOptional
+        maxCount={MAX_IMAGE_COUNT}
+        value={images.value}
+        onChange={images.onChange}
+      />
+      <MediaListField
+        kind="video"
+        label={t('training.video')}
+        isOptional
+        maxCount={1}
+        value={videos.value}
+        onChange={videos.onChange}
+      />
       <RowGroup>
-        <SwitchRow title={t('training.form.isPublished')} caption={t('training.form.publishedCaption')} value={isPublished.value} onChange={isPublished.onChange} />
+        <SwitchRow
+          title={t('training.form.isPublished')}
+          caption={t('training.form.publishedCaption')}
+          value={isPublished.value}
+          onChange={isPublished.onChange}
+        />
       </RowGroup>
       {previewBody !== null && (
-        <Sheet title={t('training.form.preview')} onClose={() => setPreviewBody(null)}>
-          {previewBody ? <LessonBody body={previewBody} /> : <Text color="muted-foreground">{t('training.form.nothingToPreview')}</Text>}
+        <Sheet
+          title={t('training.form.preview')}
+          onClose={() => setPreviewBody(null)}
+        >
+          {previewBody ? (
+            <LessonBody body={previewBody} />
+          ) : (
+            <Text color="muted-foreground">
+              {t('training.form.nothingToPreview')}
+            </Text>
+          )}
         </Sheet>
       )}
     </FormScreen>

@@ -19,15 +19,27 @@ export function LessonMedia({ lesson }: { lesson: Lesson }) {
         <Pressable
           key={media.id}
           role="button"
-          aria-label={t(`media.item.${media.type}`, { number: index + 1, count: items.length })}
+          aria-label={t(`media.item.${media.type}`, {
+            number: index + 1,
+            count: items.length,
+          })}
           onPress={() => setOpenIndex(index)}
           className="overflow-hidden rounded-2xl border border-border active:opacity-70"
-          style={{ aspectRatio: Math.max(media.width / media.height, MIN_ASPECT_RATIO) }}
+          style={{
+            aspectRatio: Math.max(media.width / media.height, MIN_ASPECT_RATIO),
+          }}
         >
           <MediaImage media={media} className="flex-1" />
         </Pressable>
       ))}
-      {openIndex !== null && <MediaViewer items={items} initialIndex={openIndex} title={lesson.title} onClose={() => setOpenIndex(null)} />}
+      {openIndex !== null && (
+        <MediaViewer
+          items={items}
+          initialIndex={openIndex}
+          title={lesson.title}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
     </>
   );
 }

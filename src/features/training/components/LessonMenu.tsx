@@ -10,7 +10,12 @@ import { ActionSheet, type SheetAction } from '@/shared/ui';
 import type { Course, LessonSummary } from '../api';
 import type { CourseEditing } from '../hooks/useCourseEditing';
 
-type Props = { course: Course; lesson: LessonSummary; editing: CourseEditing; onClose: () => void };
+type Props = {
+  course: Course;
+  lesson: LessonSummary;
+  editing: CourseEditing;
+  onClose: () => void;
+};
 
 export function LessonMenu({ course, lesson, editing, onClose }: Props) {
   const { t } = useTranslation();
@@ -18,20 +23,60 @@ export function LessonMenu({ course, lesson, editing, onClose }: Props) {
   const index = course.lessons.indexOf(lesson);
   const count = course.lessons.length;
   const actions: (SheetAction | false)[] = [
-    { icon: Pencil, title: t('training.operator.editLesson'), onPress: () => navigation.navigate('LessonForm', { courseId: course.id, lessonId: lesson.id }) },
+    {
+      icon: Pencil,
+      title: t('training.operator.editLesson'),
+      onPress: () =>
+        navigation.navigate('LessonForm', {
+          courseId: course.id,
+          lessonId: lesson.id,
+        }),
+    },
     lesson.isPublished
-      ? { icon: EyeOff, tone: 'warning', title: t('training.operator.unpublish'), onPress: () => editing.setPublication(lesson, false) }
-      : { icon: Eye, tone: 'success', title: t('training.operator.publish'), onPress: () => editing.setPublication(lesson, true) },
-    index > 0 && { icon: ArrowUp, tone: 'neutral', title: t('training.operator.moveUp'), onPress: () => editing.moveLesson(lesson, index - 1) },
-    index < count - 1 && { icon: ArrowDown, tone: 'neutral', title: t('training.operator.moveDown'), onPress: () => editing.moveLesson(lesson, index + 1) },
-    { icon: Trash2, tone: 'destructive', title: t('training.operator.deleteLesson'), onPress: () => editing.deleteLesson(lesson) },
+      ? {
+          icon: EyeOff,
+          tone: 'warning',
+          title: t('training.operator.unpublish'),
+          onPress: () => editing.setPublication(lesson, false),
+        }
+      : {
+          icon: Eye,
+          tone: 'success',
+          title: t('training.operator.publish'),
+          onPress: () => editing.setPublication(lesson, true),
+        },
+    index > 0 && {
+      icon: ArrowUp,
+      tone: 'neutral',
+      title: t('training.operator.moveUp'),
+      onPress: () => editing.moveLesson(lesson, index - 1),
+    },
+    index < count - 1 && {
+      icon: ArrowDown,
+      tone: 'neutral',
+      title: t('training.operator.moveDown'),
+      onPress: () => editing.moveLesson(lesson, index + 1),
+    },
+    {
+      icon: Trash2,
+      tone: 'destructive',
+      title: t('training.operator.deleteLesson'),
+      onPress: () => editing.deleteLesson(lesson),
+    },
   ];
 
   return (
     <ActionSheet
       title={lesson.title}
       subtitle={t('training.position', { number: index + 1, count })}
-      actions={actions.map(action => action && { ...action, needsConnection: true, isDisabled: editing.isPending })}
+      actions={actions.map(
+        action =>
+          action && {
+            ...action,
+            needsConnection: true,
+            isDisabled: editing.isPending,
+          },
+      )}
       onClose={onClose}
     />
   );

@@ -17,8 +17,13 @@ export function LessonRow({ lesson, index, ...row }: Props) {
     lesson.hasVideo && t('training.video'),
   ];
   const numberTile = (
-    <View aria-hidden className="h-10 w-10 items-center justify-center rounded-xl bg-info-fill">
-      <Text variant="label" color="info" maxFontSizeMultiplier={1.2}>{index + 1}</Text>
+    <View
+      aria-hidden
+      className="h-10 w-10 items-center justify-center rounded-xl bg-info-fill"
+    >
+      <Text variant="label" color="info" maxFontSizeMultiplier={1.2}>
+        {index + 1}
+      </Text>
     </View>
   );
 
@@ -27,7 +32,9 @@ export function LessonRow({ lesson, index, ...row }: Props) {
       {...row}
       title={lesson.title}
       caption={details.filter(Boolean).join(' · ')}
-      leading={lesson.isDone ? <IconTile icon={Check} tone="success" /> : numberTile}
+      leading={
+        lesson.isDone ? <IconTile icon={Check} tone="success" /> : numberTile
+      }
     />
   );
 }

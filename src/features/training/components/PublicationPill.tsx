@@ -3,5 +3,9 @@ import { Pill } from '@/shared/ui';
 
 export function PublicationPill({ isPublished }: { isPublished: boolean }) {
   const { t } = useTranslation();
-  return isPublished ? <Pill tone="success" label={t('training.operator.published')} /> : <Pill label={t('training.operator.draft')} />;
+  return isPublished ? (
+    <Pill tone="success" label={t('training.operator.published')} />
+  ) : (
+    <Pill label={t('training.operator.draft')} />
+  );
 }

@@ -10,7 +10,10 @@ type Props = { course: TrackedCourse; lesson: TrackedLesson };
 export function ResumeCard({ course, lesson }: Props) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const position = t('training.position', { number: course.lessons.indexOf(lesson) + 1, count: course.lessons.length });
+  const position = t('training.position', {
+    number: course.lessons.indexOf(lesson) + 1,
+    count: course.lessons.length,
+  });
 
   return (
     <Pressable
@@ -19,9 +22,16 @@ export function ResumeCard({ course, lesson }: Props) {
       className="flex-row items-center gap-3 rounded-2xl bg-primary p-4 active:opacity-70"
     >
       <View className="flex-1 gap-1">
-        <Text variant="overline" color="on-primary">{t('training.resume')}</Text>
-        <Text variant="heading" color="on-primary">{lesson.title}</Text>
-        <Text variant="caption" color="on-primary">{`${course.title} · ${position}`}</Text>
+        <Text variant="overline" color="on-primary">
+          {t('training.resume')}
+        </Text>
+        <Text variant="heading" color="on-primary">
+          {lesson.title}
+        </Text>
+        <Text
+          variant="caption"
+          color="on-primary"
+        >{`${course.title} · ${position}`}</Text>
       </View>
       <View className="h-11 w-11 items-center justify-center rounded-full bg-on-primary">
         <Icon icon={ArrowRight} color="primary" />

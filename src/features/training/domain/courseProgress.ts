@@ -9,7 +9,10 @@ export type TrackedCourse = Omit<Course, 'lessons'> & {
   nextLesson: TrackedLesson | undefined;
 };
 
-export function applyProgress(course: Course, progress: LessonProgress[]): TrackedCourse {
+export function applyProgress(
+  course: Course,
+  progress: LessonProgress[],
+): TrackedCourse {
   const lessons = course.lessons.map(lesson => ({
     ...lesson,
     isDone: progress.some(({ id, isDone }) => isDone && id === lesson.id),
@@ -23,11 +26,16 @@ export function applyProgress(course: Course, progress: LessonProgress[]): Track
 }
 
 export function findLessonCourse(courses: TrackedCourse[], lessonId: string) {
-  return courses.find(course => course.lessons.some(({ id }) => id === lessonId));
+  return courses.find(course =>
+    course.lessons.some(({ id }) => id === lessonId),
+  );
 }
 
 /** The unfinished course with the most recently done lesson. `progress` is ordered latest first. */
-export function findCourseToResume(courses: TrackedCourse[], progress: LessonProgress[]) {
+export function findCourseToResume(
+  courses: TrackedCourse[],
+  progress: LessonProgress[],
+) {
   return progress
     .filter(({ isDone }) => isDone)
     .map(({ id }) => findLessonCourse(courses, id))

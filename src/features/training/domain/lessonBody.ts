@@ -1,4 +1,7 @@
-export type BodyBlock = { type: 'heading' | 'listItem' | 'paragraph'; text: string };
+export type BodyBlock = {
+  type: 'heading' | 'listItem' | 'paragraph';
+  text: string;
+};
 
 function parseLine(line: string): BodyBlock {
   if (line.startsWith('# ')) {

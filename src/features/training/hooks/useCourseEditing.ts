@@ -20,38 +20,70 @@ export function useCourseEditing(course: Course) {
   });
 
   function confirmDeletion(name: string, message: string) {
-    return confirm({ title: t('training.operator.deleteQuestion', { name }), message, confirmLabel: t('common.delete'), isDestructive: true });
+    return confirm({
+      title: t('training.operator.deleteQuestion', { name }),
+      message,
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
   }
 
   function moveLesson({ id }: LessonSummary, targetIndex: number) {
-    const lessonIds = course.lessons.map(lesson => lesson.id).filter(otherId => otherId !== id);
+    const lessonIds = course.lessons
+      .map(lesson => lesson.id)
+      .filter(otherId => otherId !== id);
     lessonIds.splice(targetIndex, 0, id);
     mutate({
-      send: () => api.put('/operator/courses/{course_id}/lesson-order', { path, body: { lessonIds } }),
+      send: () =>
+        api.put('/operator/courses/{course_id}/lesson-order', {
+          path,
+          body: { lessonIds },
+        }),
       message: t('training.operator.moved', { number: targetIndex + 1 }),
     });
   }
 
   function setPublication({ id }: LessonSummary, isPublished: boolean) {
     mutate({
-      send: () => api.put('/operator/lessons/{lesson_id}/publication', { path: { lesson_id: id }, body: { isPublished } }),
-      message: t(isPublished ? 'training.operator.lessonPublished' : 'training.operator.lessonUnpublished'),
+      send: () =>
+        api.put('/operator/lessons/{lesson_id}/publication', {
+          path: { lesson_id: id },
+          body: { isPublished },
+        }),
+      message: t(
+        isPublished
+          ? 'training.operator.lessonPublished'
+          : 'training.operator.lessonUnpublished',
+      ),
     });
   }
 
   async function deleteLesson({ id, title }: LessonSummary) {
-    if (await confirmDeletion(title, t('training.operator.deleteLessonMessage'))) {
+    if (
+      await confirmDeletion(title, t('training.operator.deleteLessonMessage'))
+    ) {
       mutate({
-        send: () => api.delete('/operator/lessons/{lesson_id}', { path: { lesson_id: id } }),
+        send: () =>
+          api.delete('/operator/lessons/{lesson_id}', {
+            path: { lesson_id: id },
+          }),
         message: t('training.operator.lessonDeleted'),
       });
     }
   }
 
   async function deleteCourse() {
-    if (await confirmDeletion(course.title, t('training.operator.deleteCourseMessage'))) {
+    if (
+      await confirmDeletion(
+        course.title,
+        t('training.operator.deleteCourseMessage'),
+      )
+    ) {
       mutate({
-        send: () => api.delete('/operator/courses/{course_id}', { path }).then(navigation.goBack),
+        send: () =>
+          api
+            .delete('/operator/courses/{course_id}', { path })
+            .then(navigation.goBack),
         message: t('training.operator.courseDeleted'),
       });
     }

@@ -37,15 +37,31 @@ export function useLessonForm(courseId: string, lesson: Lesson | undefined) {
     isPublished: lesson?.isPublished ?? false,
   };
 
-  return useZodForm(lessonSchema, defaultValues, async ({ images, videos, ...fields }) => {
-    const imageIds = (await uploadMedia(images)).map(({ id }) => id);
-    const [video] = await uploadMedia(videos);
-    const body = { ...fields, imageIds, videoId: video?.id ?? null };
-    await (lesson
-      ? api.put('/operator/lessons/{lesson_id}', { path: { lesson_id: lesson.id }, body })
-      : api.post('/operator/courses/{course_id}/lessons', { path: { course_id: courseId }, body: { ...body, id: newLessonId } }));
-    await invalidateTopics(queryClient, ['training']);
-    showToast(t(fields.isPublished ? 'training.operator.lessonPublished' : 'training.operator.draftSaved'));
-    navigation.goBack();
-  });
+  return useZodForm(
+    lessonSchema,
+    defaultValues,
+    async ({ images, videos, ...fields }) => {
+      const imageIds = (await uploadMedia(images)).map(({ id }) => id);
+      const [video] = await uploadMedia(videos);
+      const body = { ...fields, imageIds, videoId: video?.id ?? null };
+      await (lesson
+        ? api.put('/operator/lessons/{lesson_id}', {
+            path: { lesson_id: lesson.id },
+            body,
+          })
+        : api.post('/operator/courses/{course_id}/lessons', {
+            path: { course_id: courseId },
+            body: { ...body, id: newLessonId },
+          }));
+      await invalidateTopics(queryClient, ['training']);
+      showToast(
+        t(
+          fields.isPublished
+            ? 'training.operator.lessonPublished'
+            : 'training.operator.draftSaved',
+        ),
+      );
+      navigation.goBack();
+    },
+  );
 }

@@ -13,10 +13,34 @@ export function CourseFormScreen({ route }: ScreenProps<'CourseForm'>) {
   const cover = useController({ control: form.control, name: 'cover' }).field;
 
   return (
-    <FormScreen controller={controller} title={t(course ? 'training.operator.editCourse' : 'training.operator.newCourse')} submitLabel={t('training.form.saveCourse')} needsConnection>
-      <FormTextField form={form} name="title" label={t('training.form.title')} hint={t('training.form.courseTitleHint')} nextField="summary" />
-      <FormTextField form={form} name="summary" label={t('training.form.summary')} isOptional multiline />
-      <PhotoField label={t('training.form.cover')} isOptional value={cover.value} onChange={cover.onChange} />
+    <FormScreen
+      controller={controller}
+      title={t(
+        course ? 'training.operator.editCourse' : 'training.operator.newCourse',
+      )}
+      submitLabel={t('training.form.saveCourse')}
+      needsConnection
+    >
+      <FormTextField
+        form={form}
+        name="title"
+        label={t('training.form.title')}
+        hint={t('training.form.courseTitleHint')}
+        nextField="summary"
+      />
+      <FormTextField
+        form={form}
+        name="summary"
+        label={t('training.form.summary')}
+        isOptional
+        multiline
+      />
+      <PhotoField
+        label={t('training.form.cover')}
+        isOptional
+        value={cover.value}
+        onChange={cover.onChange}
+      />
     </FormScreen>
   );
 }

@@ -17,8 +17,23 @@ export function CourseProductsScreen({ route }: ScreenProps<'CourseProducts'>) {
             items={products}
             onRefresh={query.refetch}
             onEndReached={query.loadNextPage}
-            footer={query.isNextPageFailed && <Button variant="secondary" label={t('common.retry')} onPress={query.loadNextPage} />}
-            renderItem={product => <ProductRow product={product} onPress={() => navigation.navigate('Product', { productId: product.id })} />}
+            footer={
+              query.isNextPageFailed && (
+                <Button
+                  variant="secondary"
+                  label={t('common.retry')}
+                  onPress={query.loadNextPage}
+                />
+              )
+            }
+            renderItem={product => (
+              <ProductRow
+                product={product}
+                onPress={() =>
+                  navigation.navigate('Product', { productId: product.id })
+                }
+              />
+            )}
           />
         )}
       </QueryView>

@@ -2,7 +2,17 @@ import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { findInList } from '@/shared/infrastructure/query';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
-import { BottomBar, Button, Header, QueryView, RowGroup, RowsSkeleton, Screen, ScrollContent, SectionTitle } from '@/shared/ui';
+import {
+  BottomBar,
+  Button,
+  Header,
+  QueryView,
+  RowGroup,
+  RowsSkeleton,
+  Screen,
+  ScrollContent,
+  SectionTitle,
+} from '@/shared/ui';
 import { createLessonQuery } from '../api';
 import { CourseCard } from '../components/CourseCard';
 import { CourseCardsSkeleton } from '../components/CourseCardsSkeleton';
@@ -15,7 +25,8 @@ export function CourseScreen({ route }: ScreenProps<'Course'>) {
   const navigation = useStackNavigation();
   const query = findInList(useTrackedCourses().query, route.params.courseId);
   const { lessons = [], nextLesson, doneCount } = query.data ?? {};
-  const openLesson = (lessonId: string) => navigation.navigate('Lesson', { lessonId });
+  const openLesson = (lessonId: string) =>
+    navigation.navigate('Lesson', { lessonId });
   // Caches every lesson, so that the course can be read without a connection.
   useQueries({ queries: lessons.map(({ id }) => createLessonQuery(id)) });
 
@@ -35,7 +46,12 @@ export function CourseScreen({ route }: ScreenProps<'Course'>) {
             <SectionTitle title={t('training.lessons')} />
             <RowGroup>
               {lessons.map((lesson, index) => (
-                <LessonRow key={lesson.id} lesson={lesson} index={index} onPress={() => openLesson(lesson.id)} />
+                <LessonRow
+                  key={lesson.id}
+                  lesson={lesson}
+                  index={index}
+                  onPress={() => openLesson(lesson.id)}
+                />
               ))}
             </RowGroup>
             <CourseProducts courseId={course.id} />
@@ -44,7 +60,12 @@ export function CourseScreen({ route }: ScreenProps<'Course'>) {
       </QueryView>
       {nextLesson && (
         <BottomBar>
-          <Button label={t(doneCount ? 'training.continueCourse' : 'training.startCourse')} onPress={() => openLesson(nextLesson.id)} />
+          <Button
+            label={t(
+              doneCount ? 'training.continueCourse' : 'training.startCourse',
+            )}
+            onPress={() => openLesson(nextLesson.id)}
+          />
         </BottomBar>
       )}
     </Screen>

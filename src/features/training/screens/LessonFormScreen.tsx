@@ -11,13 +11,21 @@ function StoredLessonForm({ lessonId }: { lessonId: string }) {
   return query.data ? (
     <LessonForm courseId={query.data.courseId} lesson={query.data} />
   ) : (
-    <Screen header={<Header isModal title={t('training.operator.editLesson')} />}>
-      <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>{() => null}</QueryView>
+    <Screen
+      header={<Header isModal title={t('training.operator.editLesson')} />}
+    >
+      <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }
 
 export function LessonFormScreen({ route }: ScreenProps<'LessonForm'>) {
   const { courseId, lessonId } = route.params;
-  return lessonId ? <StoredLessonForm lessonId={lessonId} /> : <LessonForm courseId={courseId} />;
+  return lessonId ? (
+    <StoredLessonForm lessonId={lessonId} />
+  ) : (
+    <LessonForm courseId={courseId} />
+  );
 }

@@ -9,7 +9,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findInList } from '@/shared/infrastructure/query';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
-import { ActionSheet, BottomBar, Button, EmptyState, Header, IconButton, List, Notice, QueryView, Screen, SectionTitle } from '@/shared/ui';
+import {
+  ActionSheet,
+  BottomBar,
+  Button,
+  EmptyState,
+  Header,
+  IconButton,
+  List,
+  Notice,
+  QueryView,
+  Screen,
+  SectionTitle,
+} from '@/shared/ui';
 import { type Course, operatorCoursesQuery } from '../api';
 import { CourseCard } from '../components/CourseCard';
 import { LessonMenu } from '../components/LessonMenu';
@@ -28,38 +40,87 @@ function CourseEditor({ course, onRefresh }: Props) {
   const menuLesson = course.lessons.find(({ id }) => id === menuLessonId);
   const isHidden = !course.lessons.some(lesson => lesson.isPublished);
 
-  const menuButton = <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={() => setIsMenuOpen(true)} />;
+  const menuButton = (
+    <IconButton
+      icon={Ellipsis}
+      label={t('common.moreActions')}
+      onPress={() => setIsMenuOpen(true)}
+    />
+  );
   const listHeader = (
     <>
       <CourseCard course={course} />
-      {isHidden && <Notice tone="warning" icon={EyeOff} message={t('training.operator.hidden')} />}
+      {isHidden && (
+        <Notice
+          tone="warning"
+          icon={EyeOff}
+          message={t('training.operator.hidden')}
+        />
+      )}
       <SectionTitle title={t('training.lessons')} />
     </>
   );
 
   return (
-    <Screen header={<Header title={t('training.course')} action={menuButton} />}>
+    <Screen
+      header={<Header title={t('training.course')} action={menuButton} />}
+    >
       <List
         variant="rows"
         items={course.lessons}
         onRefresh={onRefresh}
         header={listHeader}
-        empty={<EmptyState icon={BookOpen} title={t('training.operator.noLessons')} message={t('training.operator.noLessonsMessage')} />}
+        empty={
+          <EmptyState
+            icon={BookOpen}
+            title={t('training.operator.noLessons')}
+            message={t('training.operator.noLessonsMessage')}
+          />
+        }
         renderItem={(lesson, index) => (
-          <LessonRow lesson={lesson} index={index} trailing={<PublicationPill isPublished={lesson.isPublished} />} onPress={() => setMenuLessonId(lesson.id)} />
+          <LessonRow
+            lesson={lesson}
+            index={index}
+            trailing={<PublicationPill isPublished={lesson.isPublished} />}
+            onPress={() => setMenuLessonId(lesson.id)}
+          />
         )}
       />
       <BottomBar>
-        <Button icon={Plus} label={t('training.operator.newLesson')} onPress={() => navigation.navigate('LessonForm', { courseId: course.id })} />
+        <Button
+          icon={Plus}
+          label={t('training.operator.newLesson')}
+          onPress={() =>
+            navigation.navigate('LessonForm', { courseId: course.id })
+          }
+        />
       </BottomBar>
-      {menuLesson && <LessonMenu course={course} lesson={menuLesson} editing={editing} onClose={() => setMenuLessonId(null)} />}
+      {menuLesson && (
+        <LessonMenu
+          course={course}
+          lesson={menuLesson}
+          editing={editing}
+          onClose={() => setMenuLessonId(null)}
+        />
+      )}
       {isMenuOpen && (
         <ActionSheet
           title={course.title}
           onClose={() => setIsMenuOpen(false)}
           actions={[
-            { icon: Pencil, title: t('training.operator.editCourse'), needsConnection: true, onPress: () => navigation.navigate('CourseForm', { course }) },
-            { icon: Trash2, tone: 'destructive', title: t('training.operator.deleteCourse'), needsConnection: true, onPress: editing.deleteCourse },
+            {
+              icon: Pencil,
+              title: t('training.operator.editCourse'),
+              needsConnection: true,
+              onPress: () => navigation.navigate('CourseForm', { course }),
+            },
+            {
+              icon: Trash2,
+              tone: 'destructive',
+              title: t('training.operator.deleteCourse'),
+              needsConnection: true,
+              onPress: editing.deleteCourse,
+            },
           ]}
         />
       )}
@@ -69,7 +130,10 @@ function CourseEditor({ course, onRefresh }: Props) {
 
 export function OperatorCourseScreen({ route }: ScreenProps<'OperatorCourse'>) {
   const { t } = useTranslation();
-  const query = findInList(useQuery(operatorCoursesQuery), route.params.courseId);
+  const query = findInList(
+    useQuery(operatorCoursesQuery),
+    route.params.courseId,
+  );
   return query.data ? (
     <CourseEditor course={query.data} onRefresh={query.refetch} />
   ) : (

@@ -3,7 +3,15 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '@/shared/navigation';
-import { EmptyState, IconButton, List, QueryView, Row, Screen, TabHeader } from '@/shared/ui';
+import {
+  EmptyState,
+  IconButton,
+  List,
+  QueryView,
+  Row,
+  Screen,
+  TabHeader,
+} from '@/shared/ui';
 import { type Course, operatorCoursesQuery } from '../api';
 import { CourseCover } from '../components/CourseCover';
 import { PublicationPill } from '../components/PublicationPill';
@@ -11,18 +19,30 @@ import { PublicationPill } from '../components/PublicationPill';
 function CourseRow({ course }: { course: Course }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const draftCount = course.lessons.filter(lesson => !lesson.isPublished).length;
+  const draftCount = course.lessons.filter(
+    lesson => !lesson.isPublished,
+  ).length;
   const details = [
     t('training.lessonCount', { count: course.lessons.length }),
     draftCount > 0 && t('training.operator.draftCount', { count: draftCount }),
   ];
   return (
     <Row
-      leading={<CourseCover cover={course.cover} iconSize={24} className="h-14 w-14 rounded-xl" />}
+      leading={
+        <CourseCover
+          cover={course.cover}
+          iconSize={24}
+          className="h-14 w-14 rounded-xl"
+        />
+      }
       title={course.title}
       caption={details.filter(Boolean).join(' · ')}
-      trailing={<PublicationPill isPublished={draftCount < course.lessons.length} />}
-      onPress={() => navigation.navigate('OperatorCourse', { courseId: course.id })}
+      trailing={
+        <PublicationPill isPublished={draftCount < course.lessons.length} />
+      }
+      onPress={() =>
+        navigation.navigate('OperatorCourse', { courseId: course.id })
+      }
     />
   );
 }
@@ -31,12 +51,19 @@ export function OperatorTrainingScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const query = useQuery(operatorCoursesQuery);
-  const newCourse = { icon: Plus, label: t('training.operator.newCourse'), onPress: () => navigation.navigate('CourseForm') };
+  const newCourse = {
+    icon: Plus,
+    label: t('training.operator.newCourse'),
+    onPress: () => navigation.navigate('CourseForm'),
+  };
 
   const header = (
     <TabHeader
       title={t('common.tabs.training')}
-      subtitle={query.data && t('training.operator.courseCount', { count: query.data.length })}
+      subtitle={
+        query.data &&
+        t('training.operator.courseCount', { count: query.data.length })
+      }
       action={<IconButton variant="primary" {...newCourse} />}
     />
   );
@@ -49,7 +76,14 @@ export function OperatorTrainingScreen() {
             variant="rows"
             items={courses}
             onRefresh={query.refetch}
-            empty={<EmptyState icon={GraduationCap} title={t('training.operator.noCourses')} message={t('training.operator.noCoursesMessage')} action={newCourse} />}
+            empty={
+              <EmptyState
+                icon={GraduationCap}
+                title={t('training.operator.noCourses')}
+                message={t('training.operator.noCoursesMessage')}
+                action={newCourse}
+              />
+            }
             renderItem={course => <CourseRow course={course} />}
           />
         )}

@@ -1,7 +1,14 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '@/shared/navigation';
-import { EmptyState, Header, List, QueryView, Screen, SectionTitle } from '@/shared/ui';
+import {
+  EmptyState,
+  Header,
+  List,
+  QueryView,
+  Screen,
+  SectionTitle,
+} from '@/shared/ui';
 import { CourseCard } from '../components/CourseCard';
 import { CourseCardsSkeleton } from '../components/CourseCardsSkeleton';
 import { ResumeCard } from '../components/ResumeCard';
@@ -13,7 +20,10 @@ export function TrainingScreen() {
   const { query, courseToResume } = useTrackedCourses();
   const lessons = query.data?.flatMap(course => course.lessons) ?? [];
   const doneCount = lessons.filter(lesson => lesson.isDone).length;
-  const subtitle = lessons.length > 0 ? t('training.summary', { doneCount, count: lessons.length }) : undefined;
+  const subtitle =
+    lessons.length > 0
+      ? t('training.summary', { doneCount, count: lessons.length })
+      : undefined;
 
   const listHeader = courseToResume?.nextLesson && (
     <>
@@ -26,12 +36,17 @@ export function TrainingScreen() {
       icon={GraduationCap}
       title={t('training.empty.title')}
       message={t('training.empty.message')}
-      action={{ label: t('training.empty.action'), onPress: () => navigation.popTo('Home', { screen: 'CatalogueTab' }) }}
+      action={{
+        label: t('training.empty.action'),
+        onPress: () => navigation.popTo('Home', { screen: 'CatalogueTab' }),
+      }}
     />
   );
 
   return (
-    <Screen header={<Header title={t('common.tabs.training')} subtitle={subtitle} />}>
+    <Screen
+      header={<Header title={t('common.tabs.training')} subtitle={subtitle} />}
+    >
       <QueryView query={query} skeleton={<CourseCardsSkeleton count={3} />}>
         {courses => (
           <List
@@ -39,7 +54,14 @@ export function TrainingScreen() {
             onRefresh={query.refetch}
             header={listHeader}
             empty={emptyState}
-            renderItem={course => <CourseCard course={course} onPress={() => navigation.navigate('Course', { courseId: course.id })} />}
+            renderItem={course => (
+              <CourseCard
+                course={course}
+                onPress={() =>
+                  navigation.navigate('Course', { courseId: course.id })
+                }
+              />
+            )}
           />
         )}
       </QueryView>

@@ -10,12 +10,17 @@ test('a body becomes headings, list items and paragraphs', () => {
   ]);
 });
 
-test.each(['-5 °C is too cold', '#4 trowel', '<b>Bold</b>'])('%s stays as typed', text => {
-  expect(parseLessonBody(text)).toEqual([{ type: 'paragraph', text }]);
-});
+test.each(['-5 °C is too cold', '#4 trowel', '<b>Bold</b>'])(
+  '%s stays as typed',
+  text => {
+    expect(parseLessonBody(text)).toEqual([{ type: 'paragraph', text }]);
+  },
+);
 
 test('the next lesson is the first one that is not done', () => {
-  expect(applyProgress(COURSE, buildProgress('grout')).nextLesson?.id).toBe('substrate');
+  expect(applyProgress(COURSE, buildProgress('grout')).nextLesson?.id).toBe(
+    'substrate',
+  );
 });
 
 test('a lesson that was marked as not done does not count', () => {
@@ -27,5 +32,7 @@ test('a lesson that was marked as not done does not count', () => {
 test('a completed course is not resumed', () => {
   const progress = buildProgress('grout', 'substrate');
 
-  expect(findCourseToResume([applyProgress(COURSE, progress)], progress)).toBeUndefined();
+  expect(
+    findCourseToResume([applyProgress(COURSE, progress)], progress),
+  ).toBeUndefined();
 });

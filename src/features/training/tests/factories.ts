@@ -9,7 +9,10 @@ export const COURSE: Course = {
   title: 'Laying porcelain tile',
   summary: 'From the substrate to the last joint.',
   cover: null,
-  lessons: [buildSummary('substrate', 'Check the substrate'), buildSummary('grout', 'Joints and grout')],
+  lessons: [
+    buildSummary('substrate', 'Check the substrate'),
+    buildSummary('grout', 'Joints and grout'),
+  ],
 };
 
 export const LESSON: Lesson = {

@@ -1,13 +1,22 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { createPage, renderScreen, StubFailure, type StubRoutes } from '@/testing';
+import {
+  createPage,
+  renderScreen,
+  StubFailure,
+  type StubRoutes,
+} from '@/testing';
 import { CourseFormScreen } from '../screens/CourseFormScreen';
 import { LessonFormScreen } from '../screens/LessonFormScreen';
 import { OperatorCourseScreen } from '../screens/OperatorCourseScreen';
 import { COURSE, LESSON } from './factories';
 
-const COURSE_SCREEN = <OperatorCourseScreen route={{ params: { courseId: COURSE.id } }} />;
-const NEW_LESSON_SCREEN = <LessonFormScreen route={{ params: { courseId: COURSE.id } }} />;
+const COURSE_SCREEN = (
+  <OperatorCourseScreen route={{ params: { courseId: COURSE.id } }} />
+);
+const NEW_LESSON_SCREEN = (
+  <LessonFormScreen route={{ params: { courseId: COURSE.id } }} />
+);
 
 function renderAsOperator(element: ReactElement, routes: StubRoutes = {}) {
   return renderScreen(element, {
@@ -27,44 +36,64 @@ function matchBody(body: object) {
 
 test('moving a lesson up sends the whole order', async () => {
   const saveOrder = jest.fn();
-  await renderAsOperator(COURSE_SCREEN, { 'PUT /operator/courses/tiling/lesson-order': saveOrder });
+  await renderAsOperator(COURSE_SCREEN, {
+    'PUT /operator/courses/tiling/lesson-order': saveOrder,
+  });
 
   await chooseLessonAction('Joints and grout', 'Move up');
 
   await screen.findByText('It is now lesson 1');
-  expect(saveOrder).toHaveBeenCalledWith(matchBody({ lessonIds: ['grout', 'substrate'] }));
+  expect(saveOrder).toHaveBeenCalledWith(
+    matchBody({ lessonIds: ['grout', 'substrate'] }),
+  );
 });
 
 test('a published lesson can be unpublished', async () => {
   const savePublication = jest.fn();
-  await renderAsOperator(COURSE_SCREEN, { 'PUT /operator/lessons/grout/publication': savePublication });
+  await renderAsOperator(COURSE_SCREEN, {
+    'PUT /operator/lessons/grout/publication': savePublication,
+  });
 
   await chooseLessonAction('Joints and grout', 'Unpublish');
 
   await screen.findByText('Lesson unpublished');
-  expect(savePublication).toHaveBeenCalledWith(matchBody({ isPublished: false }));
+  expect(savePublication).toHaveBeenCalledWith(
+    matchBody({ isPublished: false }),
+  );
 });
 
 test('cancelling the question deletes no lesson', async () => {
   const deleteLesson = jest.fn();
-  await renderAsOperator(COURSE_SCREEN, { 'DELETE /operator/lessons/grout': deleteLesson });
+  await renderAsOperator(COURSE_SCREEN, {
+    'DELETE /operator/lessons/grout': deleteLesson,
+  });
   await chooseLessonAction('Joints and grout', 'Delete lesson');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
 
-  await waitFor(() => expect(screen.queryByText('Delete “Joints and grout”?')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Delete “Joints and grout”?'),
+    ).not.toBeOnTheScreen(),
+  );
   expect(deleteLesson).not.toHaveBeenCalled();
 });
 
 test('a course with no published lesson says that it is hidden', async () => {
-  await renderAsOperator(COURSE_SCREEN, { 'GET /operator/courses': createPage([{ ...COURSE, lessons: [] }]) });
+  await renderAsOperator(COURSE_SCREEN, {
+    'GET /operator/courses': createPage([{ ...COURSE, lessons: [] }]),
+  });
 
-  expect(await screen.findByText(/once you publish a lesson/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/once you publish a lesson/),
+  ).toBeOnTheScreen();
 });
 
 test('a taken course title shows at its field', async () => {
   const fieldErrors = { title: 'Another course already has this title.' };
-  await renderAsOperator(<CourseFormScreen route={{ params: undefined }} />, { 'POST /operator/courses': new StubFailure(422, { fieldErrors }) });
+  await renderAsOperator(<CourseFormScreen route={{ params: undefined }} />, {
+    'POST /operator/courses': new StubFailure(422, { fieldErrors }),
+  });
 
   fireEvent.changeText(screen.getByLabelText('Title'), COURSE.title);
   fireEvent.press(screen.getByRole('button', { name: 'Save course' }));
@@ -73,8 +102,13 @@ test('a taken course title shows at its field', async () => {
 });
 
 test('saving a lesson again after a failure repeats its ID and its text', async () => {
-  const createLesson = jest.fn().mockReturnValueOnce(new StubFailure(503, { message: 'Unavailable' })).mockReturnValue(LESSON);
-  await renderAsOperator(NEW_LESSON_SCREEN, { 'POST /operator/courses/tiling/lessons': createLesson });
+  const createLesson = jest
+    .fn()
+    .mockReturnValueOnce(new StubFailure(503, { message: 'Unavailable' }))
+    .mockReturnValue(LESSON);
+  await renderAsOperator(NEW_LESSON_SCREEN, {
+    'POST /operator/courses/tiling/lessons': createLesson,
+  });
   fireEvent.changeText(screen.getByLabelText('Title'), LESSON.title);
   fireEvent.changeText(screen.getByLabelText('Text'), LESSON.body);
   fireEvent.press(screen.getByRole('button', { name: 'Save draft' }));
@@ -87,16 +121,34 @@ test('saving a lesson again after a failure repeats its ID and its text', async 
 });
 
 test('editing a lesson keeps its stored images', async () => {
-  const image = { id: 'photo', type: 'photo', url: 'http://files.test/photo.jpg', thumbnailUrl: null, width: 4, height: 3, durationSeconds: null };
+  const image = {
+    id: 'photo',
+    type: 'photo',
+    url: 'http://files.test/photo.jpg',
+    thumbnailUrl: null,
+    width: 4,
+    height: 3,
+    durationSeconds: null,
+  };
   const updateLesson = jest.fn(() => LESSON);
-  await renderAsOperator(<LessonFormScreen route={{ params: { courseId: COURSE.id, lessonId: LESSON.id } }} />, {
-    'GET /operator/lessons/substrate': { ...LESSON, images: [image] },
-    'PUT /operator/lessons/substrate': updateLesson,
-  });
+  await renderAsOperator(
+    <LessonFormScreen
+      route={{ params: { courseId: COURSE.id, lessonId: LESSON.id } }}
+    />,
+    {
+      'GET /operator/lessons/substrate': { ...LESSON, images: [image] },
+      'PUT /operator/lessons/substrate': updateLesson,
+    },
+  );
 
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Level the floor');
+  fireEvent.changeText(
+    await screen.findByLabelText('Title'),
+    'Level the floor',
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Save and publish' }));
 
   await screen.findByText('Lesson published');
-  expect(updateLesson).toHaveBeenCalledWith(matchBody({ title: 'Level the floor', imageIds: ['photo'] }));
+  expect(updateLesson).toHaveBeenCalledWith(
+    matchBody({ title: 'Level the floor', imageIds: ['photo'] }),
+  );
 });

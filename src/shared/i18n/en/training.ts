@@ -37,9 +37,11 @@ export const training = {
     published: 'Published',
     draft: 'Draft',
     noCourses: 'Create the first course',
-    noCoursesMessage: 'Teach contractors how to choose and fit the materials in the catalogue.',
+    noCoursesMessage:
+      'Teach contractors how to choose and fit the materials in the catalogue.',
     noLessons: 'Write the first lesson',
-    noLessonsMessage: 'A lesson is a short text, with photos or a video if you have them.',
+    noLessonsMessage:
+      'A lesson is a short text, with photos or a video if you have them.',
     hidden: 'Contractors will see this course once you publish a lesson.',
     newCourse: 'New course',
     editCourse: 'Edit course',
@@ -52,8 +54,10 @@ export const training = {
     moveUp: 'Move up',
     moveDown: 'Move down',
     deleteQuestion: 'Delete “{{name}}”?',
-    deleteCourseMessage: 'Its lessons and everyone’s progress will be lost, and its products will have no course.',
-    deleteLessonMessage: 'Its photos, its video and everyone’s progress on it will be lost. To hide it for now, unpublish it instead.',
+    deleteCourseMessage:
+      'Its lessons and everyone’s progress will be lost, and its products will have no course.',
+    deleteLessonMessage:
+      'Its photos, its video and everyone’s progress on it will be lost. To hide it for now, unpublish it instead.',
     moved: 'It is now lesson {{number}}',
     courseSaved: 'Course saved',
     courseDeleted: 'Course deleted',
@@ -64,7 +68,8 @@ export const training = {
   },
   form: {
     title: 'Title',
-    courseTitleHint: 'To link products, put this title in the training column of a catalogue import.',
+    courseTitleHint:
+      'To link products, put this title in the training column of a catalogue import.',
     summary: 'Summary',
     cover: 'Cover photo',
     body: 'Text',

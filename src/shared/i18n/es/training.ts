@@ -39,9 +39,11 @@ export const training: typeof english = {
     published: 'Visible',
     draft: 'Borrador',
     noCourses: 'Crea el primer curso',
-    noCoursesMessage: 'Enseña a los profesionales a elegir y colocar los materiales del catálogo.',
+    noCoursesMessage:
+      'Enseña a los profesionales a elegir y colocar los materiales del catálogo.',
     noLessons: 'Escribe la primera lección',
-    noLessonsMessage: 'Una lección es un texto breve, con fotos o un vídeo si los tienes.',
+    noLessonsMessage:
+      'Una lección es un texto breve, con fotos o un vídeo si los tienes.',
     hidden: 'Los profesionales verán este curso cuando publiques una lección.',
     newCourse: 'Nuevo curso',
     editCourse: 'Editar curso',
@@ -54,8 +56,10 @@ export const training: typeof english = {
     moveUp: 'Subir',
     moveDown: 'Bajar',
     deleteQuestion: '¿Eliminar «{{name}}»?',
-    deleteCourseMessage: 'Se perderán sus lecciones y el avance de todos, y sus productos se quedarán sin curso.',
-    deleteLessonMessage: 'Se perderán sus fotos, su vídeo y el avance de todos. Si solo quieres ocultarla, retírala.',
+    deleteCourseMessage:
+      'Se perderán sus lecciones y el avance de todos, y sus productos se quedarán sin curso.',
+    deleteLessonMessage:
+      'Se perderán sus fotos, su vídeo y el avance de todos. Si solo quieres ocultarla, retírala.',
     moved: 'Ahora es la lección {{number}}',
     courseSaved: 'Curso guardado',
     courseDeleted: 'Curso eliminado',
@@ -66,7 +70,8 @@ export const training: typeof english = {
   },
   form: {
     title: 'Título',
-    courseTitleHint: 'Para enlazar productos, pon este título en la columna de formación al importar un catálogo.',
+    courseTitleHint:
+      'Para enlazar productos, pon este título en la columna de formación al importar un catálogo.',
     summary: 'Resumen',
     cover: 'Foto de portada',
     body: 'Texto',
