@@ -10,6 +10,9 @@ export function useSignOut() {
   const confirm = useConfirm();
   const queue = useWriteQueue();
   const session = useSession();
+  const signOut = useMutation({
+    mutationFn: () => queue.clear().then(session.signOut),
+  });
 
   function confirmSignOut(count: number) {
     return confirm(
@@ -29,12 +32,9 @@ export function useSignOut() {
     );
   }
 
-  return useMutation({
-    mutationFn: async () => {
-      if (await confirmSignOut(queue.getWrites().length)) {
-        await queue.clear();
-        await session.signOut();
-      }
-    },
-  }).mutate;
+  return async () => {
+    if (await confirmSignOut(queue.getWrites().length)) {
+      signOut.mutate();
+    }
+  };
 }
