@@ -26,6 +26,7 @@ from plomada.money_entries.models import MoneyEntry
 from plomada.notifications.models import Notification
 from plomada.projects.access import select_visible_project_ids
 from plomada.projects.models import Project
+from plomada.purchases.models import PurchasedProduct
 from plomada.reports.models import Report, ReportMedia
 from plomada.services import get_services
 from plomada.training.models import LessonProgress
@@ -69,6 +70,7 @@ def _read_company_sections(company: Company) -> Iterator[Section]:
     yield _read_table(Estimate, Estimate.id.in_(estimate_ids))
     yield _read_table(EstimateLine, EstimateLine.estimate_id.in_(estimate_ids))
     yield _read_table(MoneyEntry, MoneyEntry.id.in_(entry_ids))
+    yield _read_table(PurchasedProduct, PurchasedProduct.money_entry_id.in_(entry_ids))
     yield _read_table(LessonProgress, LessonProgress.user_id == company.owner_id)
 
 

@@ -151,6 +151,9 @@ test('the video of a lesson opens in the player', async () => {
   });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Video 1 of 1' }));
+  fireEvent(screen.getByTestId('media-viewport'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
 
   expect(await screen.findByTestId('video-player')).toHaveProp(
     'uri',
