@@ -2,7 +2,6 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MilestoneHistory, MilestonePill } from '@/features/contracts';
 import { formatFullDate, formatMoney } from '@/shared/i18n/format';
 import type { Schemas } from '@/shared/infrastructure/api';
 import { Pill, Row, RowGroup, Sheet } from '@/shared/ui';
@@ -24,7 +23,7 @@ export function RetainedMilestoneRow({
         tone={state === 'paid' ? 'success' : 'info'}
         title={title}
         caption={formatMoney(amount)}
-        trailing={<MilestonePill state={state} />}
+        trailing={<Pill label={t(`contracts.states.${state}`)} />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -51,7 +50,6 @@ export function RetainedMilestoneRow({
               ))}
             </RowGroup>
           )}
-          <MilestoneHistory milestone={milestone} />
         </Sheet>
       )}
     </>
