@@ -36,7 +36,9 @@ def _add_payments(projects: ProjectsById) -> None:
             Contract.project_id,
             func.sum(Milestone.amount),
             func.sum(Milestone.paid_amount),
-            func.array_agg(Milestone.id).aggregate_order_by(Milestone.position).filter(is_requested),
+            func.array_agg(Milestone.id)
+            .aggregate_order_by(Milestone.position)
+            .filter(is_requested),
         )
         .join(Contract.milestones)
         .where(Contract.project_id.in_(projects))
