@@ -22,7 +22,7 @@ class ProjectEvent(ResponseSchema):
     project_id: uuid.UUID
 
 
-def _get_server() -> Server:
+def get_socket_server() -> Server:
     return socketio.server  # type: ignore[attr-defined]
 
 
@@ -80,7 +80,7 @@ def _list_socket_ids(user_id: uuid.UUID, session_id: uuid.UUID | None = None) ->
 def add_to_project_room(user_id: uuid.UUID, project_id: uuid.UUID) -> None:
     def enter_room() -> None:
         for socket_id in _list_socket_ids(user_id):
-            _get_server().enter_room(socket_id, get_project_room(project_id), namespace="/")
+            get_socket_server().enter_room(socket_id, get_project_room(project_id), namespace="/")
 
     call_after_commit(enter_room)
 
@@ -90,6 +90,6 @@ def disconnect_sockets(user_id: uuid.UUID, session_id: uuid.UUID | None = None) 
 
     def disconnect() -> None:
         for socket_id in _list_socket_ids(user_id, session_id):
-            _get_server().disconnect(socket_id, namespace="/")
+            get_socket_server().disconnect(socket_id, namespace="/")
 
     call_after_commit(disconnect)

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plomada.auth.models import User
 from plomada.core.database import Base, CreationTime, PrimaryKey
+from plomada.projects.models import Project
 
 
 class NotificationCategory(StrEnum):
@@ -36,3 +37,17 @@ class Notification(Base):
     read_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship()
+    project: Mapped[Project] = relationship()
+
+
+class NotificationPreference(Base):
+    """A user's switches for one category. Without a row, both are on."""
+
+    __tablename__ = "notification_preferences"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
+    is_push_enabled: Mapped[bool]
+    is_email_enabled: Mapped[bool]

@@ -1,7 +1,7 @@
 import uuid
 from datetime import datetime
 
-from plomada.core.schemas import ResponseSchema
+from plomada.core.schemas import RequestSchema, ResponseSchema
 from plomada.notifications.models import NotificationCategory
 
 
@@ -14,3 +14,24 @@ class NotificationResponse(ResponseSchema):
     body: str
     created_at: datetime
     read_at: datetime | None
+
+
+class UnreadNotificationsResponse(ResponseSchema):
+    count: int
+
+
+class NotificationPreferenceRequest(RequestSchema):
+    category: NotificationCategory
+    is_push_enabled: bool
+    is_email_enabled: bool
+
+
+class NotificationPreferenceResponse(ResponseSchema):
+    category: NotificationCategory
+    is_push_enabled: bool
+    is_email_enabled: bool
+    can_email: bool
+
+
+class NotificationPreferenceListResponse(ResponseSchema):
+    items: list[NotificationPreferenceResponse]

@@ -232,6 +232,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "budget",
+                "payment",
+                "report",
+                "message",
+                "project",
+                name="notificationcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_email_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_preferences")),
+    )
+    op.create_table(
         "retained_contract_readers",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("record_id", sa.Uuid(), nullable=False),
@@ -706,6 +733,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invites_project_id"), "invites", ["project_id"], unique=False)
     op.create_table(
+        "message_counters",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_message_counters_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_message_counters")),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_messages_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("project_id", "sequence", name=op.f("uq_messages_project_id_sequence")),
+    )
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -768,6 +825,23 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_project_members_user_id"), "project_members", ["user_id"], unique=False
     )
+    op.create_table(
+        "read_marks",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_read_marks_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_read_marks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("project_id", "user_id", name=op.f("pk_read_marks")),
+    )
+    op.create_index(op.f("ix_read_marks_user_id"), "read_marks", ["user_id"], unique=False)
     op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1268,11 +1342,16 @@ def downgrade() -> None:
     op.drop_table("budget_lines")
     op.drop_index(op.f("ix_reports_project_id_published_at"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_read_marks_user_id"), table_name="read_marks")
+    op.drop_table("read_marks")
     op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
     op.drop_table("project_members")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_project_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_messages_sender_id"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_table("message_counters")
     op.drop_index(op.f("ix_invites_project_id"), table_name="invites")
     op.drop_table("invites")
     op.drop_index(op.f("ix_budgets_approver_id"), table_name="budgets")
@@ -1307,6 +1386,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
     op.drop_table("retained_contract_readers")
+    op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_index(
         op.f("ix_media_created_at"), table_name="media", postgresql_where=sa.text("NOT is_attached")
