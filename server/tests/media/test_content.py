@@ -2,7 +2,7 @@ import io
 
 import av
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from tests.media.factories import (
     VIDEO_LOCATION,
@@ -56,10 +56,21 @@ def test_photo_loses_its_location_in_exif_xmp_and_comment(store_file):
     assert not Image.open(io.BytesIO(content)).getexif()
 
 
-def test_photo_is_resized_to_a_2048_pixel_long_edge(store_file):
-    _, content = store_file(build_photo(size=(3000, 1500)))
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [((3000, 1500), (2048, 1024)), ((2, 30000), (1, 2048))]
+)
+def test_photo_is_resized_to_a_2048_pixel_long_edge(store_file, size, expected_size):
+    _, content = store_file(build_photo(size=size))
 
-    assert Image.open(io.BytesIO(content)).size == (2048, 1024)
+    assert Image.open(io.BytesIO(content)).size == expected_size
+
+
+def test_photo_keeps_its_colour_profile(store_file):
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+
+    _, content = store_file(encode_image(Image.new("RGB", (8, 8)), icc_profile=profile))
+
+    assert Image.open(io.BytesIO(content)).info["icc_profile"] == profile
 
 
 def test_transparent_png_becomes_a_jpeg_on_white(store_file):

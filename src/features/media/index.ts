@@ -6,3 +6,4 @@ export { PhotoField } from './components/PhotoField';
 export { UploadStatus } from './components/UploadStatus';
 export { usePrepareMedia, useUploadMedia } from './hooks/useMediaSubmission';
 export type { FormMedia, Media } from './types';
+export { describeRefusal } from './uploadState';

@@ -18,6 +18,8 @@ URL_LIFETIME_SECONDS = 3600
 CLIENT_CONFIG = Config(
     # Signature version 4 also signs the length of an upload.
     signature_version="s3v4",
+    # Not every S3-compatible server accepts the checksums that boto3 adds by default.
+    request_checksum_calculation="when_required",
     connect_timeout=3,
     read_timeout=10,
     retries={"mode": "standard", "total_max_attempts": 2},

@@ -16,8 +16,9 @@ JPEG_QUALITY = 85
 
 
 def _flatten_to_rgb(image: Image.Image) -> Image.Image:
-    if not image.has_transparency_data:
-        return image.convert("RGB")
+    if image.mode == "RGB":
+        return image
+    # The result has no colour profile, since one for another mode would not apply.
     background = Image.new("RGBA", image.size, "white")
     return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
 
@@ -36,19 +37,23 @@ def decode_photo(source: IO[bytes]) -> Image.Image:
             limit=MAX_PHOTO_PIXELS // 1_000_000,
         )
         raise InvalidInputError("photo_too_many_pixels", message) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow raises many kinds of exception for damaged data, IndexError and TypeError included.
+    except Exception as error:
         message = _("This file is not a photo, or it is damaged. Choose another one.")
         raise InvalidInputError("invalid_photo", message) from error
 
 
-def write_jpeg(image: Image.Image, destination: IO[bytes], max_edge: int) -> None:
-    """Shrink `image` in place to `max_edge`, and write its pixels and nothing else."""
-    image.thumbnail((max_edge, max_edge))
-    image.info.clear()
-    image.save(destination, "JPEG", quality=JPEG_QUALITY)
+def write_jpeg(image: Image.Image, destination: IO[bytes], max_edge: int) -> tuple[int, int]:
+    """Write only the pixels and the colour profile, shrunk to `max_edge`. Return the new size."""
+    # `Image.thumbnail` would round the short edge of a very narrow picture down to 0.
+    scale = min(1, max_edge / max(image.size))
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    resized_image = image.resize((width, height))
+    resized_image.info.clear()
+    icc_profile = image.info.get("icc_profile")
+    resized_image.save(destination, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
+    return width, height
 
 
 def sanitize_photo(source: IO[bytes], destination: IO[bytes]) -> MediaProperties:
-    image = decode_photo(source)
-    write_jpeg(image, destination, MAX_PHOTO_EDGE)
-    return MediaProperties(image.width, image.height)
+    return MediaProperties(*write_jpeg(decode_photo(source), destination, MAX_PHOTO_EDGE))

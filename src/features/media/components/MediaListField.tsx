@@ -39,8 +39,8 @@ export function MediaListField({
 
   return (
     <Field {...field}>
-      <SourceButtons kind={kind} source={source} />
       {!!source.error && <Notice tone="destructive" message={source.error} />}
+      <SourceButtons kind={kind} source={source} />
       {value.length > 0 && (
         <View className="-mx-1 flex-row flex-wrap">
           {value.map((media, index) => (

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MediaGrid, UploadStatus } from '@/features/media';
+import { describeRefusal, MediaGrid, UploadStatus } from '@/features/media';
 import {
   formatDatePattern,
   formatFullDate,
@@ -54,6 +54,7 @@ export function ReportEntry({
 }: Props) {
   const { t } = useTranslation();
   const write = usePendingWrite(report.id);
+  const refusalMessage = write && describeRefusal(write);
   return (
     <TimelineRow
       date={<DateColumn timestamp={report.publishedAt} />}
@@ -85,10 +86,10 @@ export function ReportEntry({
       {!!report.text && <Text selectable>{report.text}</Text>}
       <MediaGrid items={report.media} onPress={onOpenMedia} />
       {write && <UploadStatus write={write} />}
-      {write?.refusal && (
+      {!!refusalMessage && (
         <Notice
           tone="destructive"
-          message={write.refusal.message}
+          message={refusalMessage}
           onPress={onOpenActions}
         />
       )}

@@ -9,8 +9,16 @@ import {
   useProjects,
 } from '@/features/projects';
 import { FormScreen, FormTextField } from '@/shared/forms';
+import { useIsOnline } from '@/shared/infrastructure/query';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
-import { Header, Notice, PickerField, QueryView, Screen } from '@/shared/ui';
+import {
+  Header,
+  Notice,
+  PickerField,
+  QueryView,
+  Screen,
+  showToast,
+} from '@/shared/ui';
 import { ProgressField } from '../components/ProgressField';
 import { MAX_MEDIA_COUNT, useReportForm } from '../hooks/useReportForm';
 
@@ -19,6 +27,7 @@ type Props = ScreenProps<'ReportComposer'>;
 function ReportForm({ route, projects }: Props & { projects: Project[] }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isOnline = useIsOnline();
   const canChooseProject = !route.params.projectId;
   const [isPickingProject, setIsPickingProject] = useState(false);
   const { controller, selectProject } = useReportForm({
@@ -30,13 +39,18 @@ function ReportForm({ route, projects }: Props & { projects: Project[] }) {
       } else {
         navigation.goBack();
       }
+      showToast(t(isOnline ? 'reports.publishing' : 'reports.savedOffline'));
     },
   });
   const { form } = controller;
   const { control } = form;
   const projectId = useController({ control, name: 'projectId' });
   const percent = useController({ control, name: 'percentComplete' });
-  const media = useController({ control, name: 'media' }).field;
+  const media = useController({
+    control,
+    name: 'media',
+    rules: { deps: 'text' },
+  }).field;
   const project = projects.find(({ id }) => id === projectId.field.value);
 
   return (

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { useQueuedWrites } from '@/shared/infrastructure/queue';
 import { createPage, fakeSocket, renderScreen, StubFailure } from '@/testing';
 import type { StubRequest, StubRoutes } from '@/testing';
 import type { Report } from '../api';
@@ -34,11 +36,26 @@ function renderTimeline(routes: StubRoutes, audience?: 'client') {
   return renderScreen(<ReportsTab projectId="p1" />, { routes, audience });
 }
 
+/** The composer, which opens again to edit the first report that it queues. */
+function Composer({ projectId }: { projectId?: string }) {
+  const queuedId = useQueuedWrites()[0]?.record.id;
+  const [reportId, setReportId] = useState<string>();
+  if (queuedId && !reportId) {
+    setReportId(queuedId);
+  }
+  return (
+    <ReportComposerScreen
+      key={reportId}
+      route={{ params: { projectId, reportId } }}
+    />
+  );
+}
+
 /** Renders the composer, with the timeline beside it to show what was queued. */
 async function renderComposer(routes: StubRoutes = {}, projectId?: string) {
   const result = await renderScreen(
     <>
-      <ReportComposerScreen route={{ params: { projectId } }} />
+      <Composer projectId={projectId} />
       <ReportsTab projectId="p1" />
     </>,
     {
@@ -157,6 +174,33 @@ describe('the composer', () => {
     await publishText('Tiled.');
 
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  });
+
+  test('replaces a queued report that is edited', async () => {
+    const { setIsOnline } = await renderComposer({}, 'p1');
+    await setIsOnline(false);
+    await publishText('Tiled.');
+
+    await publishText('Tiled and grouted.');
+
+    expect(await screen.findByText('Tiled and grouted.')).toBeOnTheScreen();
+    expect(screen.queryByText('Tiled.')).not.toBeOnTheScreen();
+  });
+
+  test('keeps an edit whose report was sent meanwhile', async () => {
+    const publish = ({ body }: StubRequest) => ({ ...REPORT, ...body });
+    const routes = { [PUBLISH_ROUTE]: publish };
+    const { setIsOnline } = await renderComposer(routes, 'p1');
+    await setIsOnline(false);
+    await publishText('Tiled.');
+    await setIsOnline(true);
+
+    await publishText('Tiled and grouted.');
+
+    expect(await screen.findByText(/sent while you were/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(
+      'Tiled and grouted.',
+    );
   });
 
   test("keeps a refused report's text beside the server's message", async () => {

@@ -41,6 +41,7 @@ export const media = {
   },
   upload: {
     progress: 'Uploading {{number}} of {{count}}',
+    refused: 'File {{number}} of {{count}}: {{message}}',
     retry: 'Upload failed — retry',
   },
   viewer: {

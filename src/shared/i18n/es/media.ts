@@ -43,6 +43,7 @@ export const media: typeof english = {
   },
   upload: {
     progress: 'Subiendo {{number}} de {{count}}',
+    refused: 'Archivo {{number}} de {{count}}: {{message}}',
     retry: 'Error al subir — reintentar',
   },
   viewer: {
