@@ -15,7 +15,8 @@ type Props = {
 };
 
 export function ZoomablePhoto({ media, label, ...zoomOptions }: Props) {
-  const { gesture, style } = useZoom({ image: media, ...zoomOptions });
+  const image = { width: media.width, height: media.height };
+  const { gesture, style } = useZoom({ image, ...zoomOptions });
   return (
     <GestureDetector gesture={gesture}>
       <View

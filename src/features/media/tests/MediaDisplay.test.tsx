@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Button } from '@/shared/ui';
 import { renderScreen } from '@/testing';
@@ -25,7 +25,7 @@ async function renderChangingImage(second: Media, getCachedFile: jest.Mock) {
     <ChangingImage first={buildMedia('a')} second={second} />,
     { services: { fileSystem: { ...fileSystem, getCachedFile } } },
   );
-  fireEvent.press(screen.getByText('Change'));
+  await act(async () => fireEvent.press(screen.getByText('Change')));
   const image = await screen.findByTestId('media-image', {
     includeHiddenElements: true,
   });
@@ -34,9 +34,9 @@ async function renderChangingImage(second: Media, getCachedFile: jest.Mock) {
 
 async function renderViewer(items: Media[]) {
   await renderScreen(<MediaViewer items={items} onClose={() => {}} />);
-  fireEvent(screen.getByTestId('media-viewport'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 600 } },
-  });
+  const event = { nativeEvent: { layout: { width: 390, height: 600 } } };
+  const viewport = screen.getByTestId('media-viewport');
+  await act(async () => fireEvent(viewport, 'layout', event));
 }
 
 test('an image keeps its cache key when its URL is signed again', async () => {
@@ -86,7 +86,9 @@ test('a video plays only while it is the current page', async () => {
   await renderViewer([buildMedia('a'), VIDEO]);
   expect(screen.queryByTestId('video-player')).not.toBeOnTheScreen();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Next' })),
+  );
 
   expect(await screen.findByTestId('video-player')).toHaveProp(
     'uri',
