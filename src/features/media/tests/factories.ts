@@ -35,9 +35,10 @@ export function createPicker(
   items: PickedMedia[] = [buildPickedMedia()],
   overrides: Partial<MediaPicker> = {},
 ): MediaPicker {
+  const pickItems = async () => ({ status: 'picked', items }) as const;
   return {
-    captureWithCamera: jest.fn(async () => ({ status: 'picked', items })),
-    pickFromGallery: jest.fn(async () => ({ status: 'picked', items })),
+    captureWithCamera: jest.fn(pickItems),
+    pickFromGallery: jest.fn(pickItems),
     openPermissionSettings: jest.fn(async () => {}),
     ...overrides,
   };
