@@ -142,9 +142,13 @@ test('a marketplace product joins an estimate at its discounted price', async ({
 
   await phone.tapButton('Add from marketplace');
   await phone.tapButton(/^Add Porcelain tile 60×60, sand matt/);
+  await phone.fillField('Quantity', '1,1');
+  await phone.tapButton('Add');
   await phone.tapButton(/^Done/);
 
-  await expect(phone.getText(/× €40\.00\s+Cerámica Alcor/)).toBeVisible();
+  await expect(
+    phone.getText(/^1\.1 m² × €40\.00\s+Cerámica Alcor/),
+  ).toBeVisible();
 });
 
 test('the company profile refuses a wrong tax ID and stores a right one with the logo', async ({

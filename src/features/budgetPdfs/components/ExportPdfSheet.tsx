@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,6 @@ import {
   Sheet,
   SwitchRow,
 } from '@/shared/ui';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useSharePdf } from '../hooks/useSharePdf';
 
 const LANGUAGE_OPTIONS: Option<Language>[] = [

@@ -1,37 +1,18 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
-import { useDeviceServices } from '@/shared/ports';
-import { fetchRenderedPdf, type PdfOptions } from '../api';
+import { useTranslation } from 'react-i18next';
+import { api, type Schemas } from '@/shared/infrastructure/api';
+import { useFileSharing } from '@/shared/infrastructure/useFileSharing';
 
-/** Renders, downloads and shares a PDF. Unmounting cancels it, so no share sheet opens later. */
 export function useSharePdf(budgetId: string) {
-  const { fileSystem, shareSheet } = useDeviceServices();
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
-
-  return useMutation({
-    async mutationFn(options: PdfOptions) {
-      const isCancelled = () => !isMountedRef.current;
-      const pdf = await fetchRenderedPdf(budgetId, options, isCancelled);
-      if (!pdf) {
-        return;
-      }
-      const name = pdf.fileName;
-      const uri = await fileSystem.downloadFile(pdf.url, name);
-      if (!isCancelled()) {
-        await shareSheet.shareFile({
-          uri,
-          name,
-          contentType: 'application/pdf',
-        });
-      }
-    },
-    // The sheet shows the error itself.
-    onError: undefined,
+  const { t } = useTranslation();
+  const path = { budget_id: budgetId };
+  return useFileSharing({
+    contentType: 'application/pdf',
+    failureMessage: t('budgetPdfs.failed'),
+    requestFile: (body: Schemas['BudgetPdfRequest']) =>
+      api.post('/budgets/{budget_id}/pdfs', { path, body }),
+    fetchFile: id =>
+      api.get('/budgets/{budget_id}/pdfs/{pdf_id}', {
+        path: { ...path, pdf_id: id },
+      }),
   });
 }

@@ -13,7 +13,9 @@ export function EstimateRow({ estimate, onPress }: Props) {
       title={estimate.name}
       caption={t('estimates.lineCount', { count: estimate.lines.length })}
       trailing={
-        estimate.isExample ? <Pill label={t('estimates.example')} /> : undefined
+        estimate.isExample ? (
+          <Pill label={t('estimates.example')} tone="warning" />
+        ) : undefined
       }
       isDisabled={estimate.lines.length === 0}
       onPress={onPress}

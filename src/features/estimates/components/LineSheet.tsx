@@ -67,7 +67,7 @@ function LineActions({
         icon={Trash}
         variant="destructive"
         isCompact
-        className="flex-1"
+        className="ml-auto"
         onPress={() => closeAfter(editor.deleteLine(index, line))}
       />
     </View>

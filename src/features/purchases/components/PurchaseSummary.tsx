@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatMoney } from '@/shared/i18n/format';
 import { Card, ProgressBar, Text } from '@/shared/ui';
 import type { SupplierOrder } from '../api';
 import { calculateRemainingCost, isPurchased } from '../domain/orders';
-import { View } from 'react-native';
 
 export function PurchaseSummary({ orders }: { orders: SupplierOrder[] }) {
   const { t } = useTranslation();

@@ -10,5 +10,4 @@ export const budgetPdfs = {
   waitingForSave:
     'The PDF will be available once your latest changes are sent.',
   failed: 'We could not create the PDF. Try again.',
-  timedOut: 'The PDF is taking longer than usual. Try again in a moment.',
 };

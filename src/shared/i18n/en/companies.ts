@@ -19,7 +19,7 @@ export const companies = {
       label: 'Address',
       placeholder: 'Street, number, postcode and town',
     },
-    phone: { label: 'Phone', placeholder: 'Where clients call you' },
+    phone: { label: 'Phone', placeholder: '600 00 00 00' },
     iban: { label: 'IBAN', placeholder: 'Where clients send transfers' },
     terms: {
       label: 'Terms',

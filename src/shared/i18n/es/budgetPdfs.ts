@@ -12,5 +12,4 @@ export const budgetPdfs: typeof english = {
   waitingForSave:
     'El PDF estará disponible cuando se envíen tus últimos cambios.',
   failed: 'No hemos podido crear el PDF. Inténtalo de nuevo.',
-  timedOut: 'El PDF está tardando más de lo normal. Inténtalo en un momento.',
 };

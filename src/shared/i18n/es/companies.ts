@@ -21,7 +21,7 @@ export const companies: typeof english = {
       label: 'Dirección',
       placeholder: 'Calle, número, código postal y ciudad',
     },
-    phone: { label: 'Teléfono', placeholder: 'Donde te llaman tus clientes' },
+    phone: { label: 'Teléfono', placeholder: '600 00 00 00' },
     iban: { label: 'IBAN', placeholder: 'Donde recibes las transferencias' },
     terms: {
       label: 'Condiciones',
