@@ -1,7 +1,11 @@
 import type { Schemas } from '../support/Account';
-import { createDraft } from '../support/budgets';
+import { createDraft, createSentBudget } from '../support/budgets';
 import { createProjectToSupply, openFromMore } from '../support/estimates';
-import { createProject, registerContractor } from '../support/factories';
+import {
+  createProject,
+  createSharedProject,
+  registerContractor,
+} from '../support/factories';
 import type { Phone } from '../support/Phone';
 import type { Scene } from './Scene';
 
@@ -21,6 +25,13 @@ async function registerWithoutEstimates() {
 async function registerWithDraft() {
   const contractor = await registerContractor();
   await createDraft(contractor, (await createProject(contractor)).id);
+  return contractor;
+}
+
+async function registerWithoutOrders() {
+  const { contractor, client, project } = await createSharedProject();
+  const { id } = await createSentBudget(contractor, project.id);
+  await client.post(`/portal/budgets/${id}/approve`);
   return contractor;
 }
 
@@ -138,6 +149,11 @@ export const estimatesScenes: Scene[] = [
     open: phone => openDraft(phone, 'budgets.editor.send'),
   },
   { name: 'purchases-list', account: 'contractor', open: openPurchaseList },
+  {
+    name: 'purchases-empty',
+    account: registerWithoutOrders,
+    open: openPurchaseList,
+  },
   { name: 'purchases-form', account: 'contractor', open: openPurchaseForm },
   {
     name: 'purchases-recorded',

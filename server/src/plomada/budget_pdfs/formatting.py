@@ -39,4 +39,5 @@ def _get_unit_symbol(unit: Unit) -> str:
 
 
 def format_quantity(qty: Decimal, unit: Unit) -> str:
-    return f"{format_decimal(qty, '#,##0.00#')} {_get_unit_symbol(unit)}"
+    pattern = "#,##0" if qty == qty.to_integral_value() else "#,##0.00#"
+    return f"{format_decimal(qty, pattern)} {_get_unit_symbol(unit)}"

@@ -1,6 +1,7 @@
 /** Edits of an estimate's lines. Each returns a new array; a line is addressed by its index. */
 import type { Product } from '@/features/catalogue';
 import { groupByChapter } from '@/shared/domain/chapters';
+import { getProductLineFields } from '@/shared/domain/lines';
 import type { EstimateLine } from '../api';
 
 export function insertLine(
@@ -60,21 +61,10 @@ export function toProductLine(
 ): EstimateLine {
   const isScaled = product.unit === 'm2';
   return {
+    ...getProductLineFields(product),
     chapter,
-    productId: product.id,
-    supplierName: product.supplier.name,
-    cataloguePrice: product.discountedPrice,
-    description: product.name,
-    unit: product.unit,
     qtyPerM2: isScaled ? qty : null,
     fixedQty: isScaled ? null : qty,
-    unitPrice: product.discountedPrice,
-    unitCost: product.discountedPrice,
-    product: {
-      imageUrl: product.imageUrls[0] ?? null,
-      listPrice: product.listPrice,
-      discountPct: product.discountPct,
-    },
   };
 }
 

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { PARAGRAPH_MAX_LENGTH } from '@/shared/domain/lines';
 import {
   allowEmpty,
   createDecimalSchema,
@@ -12,9 +13,6 @@ import { unitSchema } from '@/shared/forms/FormUnitField';
 import { i18n } from '@/shared/i18n';
 import type { EstimateLine } from '../api';
 import { getQuantityAt } from './scaling';
-
-export const MAX_LINE_COUNT = 1000;
-const DESCRIPTION_MAX_LENGTH = 1000;
 
 export const areaSchema = createDecimalSchema({
   decimalPlaces: 2,
@@ -33,7 +31,7 @@ export function createAreaSchema(lines: EstimateLine[]) {
 }
 
 export const lineSchema = z.object({
-  description: createRequiredTextSchema(DESCRIPTION_MAX_LENGTH),
+  description: createRequiredTextSchema(PARAGRAPH_MAX_LENGTH),
   chapter: allowEmpty(createRequiredTextSchema()),
   unit: unitSchema,
   basis: z.enum(['perM2', 'fixed']),

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_LINE_COUNT } from '@/shared/domain/lines';
 import { formatDecimal } from '@/shared/i18n/format';
 import { ApiError, getErrorMessage } from '@/shared/infrastructure/api';
 import { showToast } from '@/shared/ui';
@@ -10,7 +11,6 @@ import {
   replaceLine,
   swapLines,
 } from '../domain/lines';
-import { MAX_LINE_COUNT } from '../domain/schemas';
 import { useEstimateWriter } from './useEstimates';
 
 export function showErrorToast(error: unknown) {

@@ -18,6 +18,7 @@ import type { PurchaseItem, SupplierOrder } from '../api';
 import {
   calculateRemainingCost,
   formatItemQuantity,
+  isOrderComplete,
   isPurchased,
 } from '../domain/orders';
 
@@ -66,7 +67,7 @@ type Props = {
 export function OrderCard({ order, onShare, onMarkPurchased }: Props) {
   const { t } = useTranslation();
   const { supplierName, conditions, items } = order;
-  const isComplete = items.every(isPurchased);
+  const isComplete = isOrderComplete(order);
   return (
     <RowGroup>
       <View className="gap-1 bg-muted px-4 py-3">

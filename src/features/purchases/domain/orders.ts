@@ -8,6 +8,17 @@ export function isPurchased(item: PurchaseItem): boolean {
   return Big(item.remainingQty).eq(0);
 }
 
+export function isOrderComplete(order: SupplierOrder): boolean {
+  return order.items.every(isPurchased);
+}
+
+/** Orders with something left to buy come first. */
+export function sortOrders(orders: SupplierOrder[]): SupplierOrder[] {
+  return [...orders].sort(
+    (a, b) => Number(isOrderComplete(a)) - Number(isOrderComplete(b)),
+  );
+}
+
 export function listRemainingItems(items: PurchaseItem[]): PurchaseItem[] {
   return items.filter(item => !isPurchased(item));
 }
@@ -40,7 +51,7 @@ export function composeOrderText(
   delivery: Delivery,
 ): string {
   const sections = orders
-    .filter(order => !order.items.every(isPurchased))
+    .filter(order => !isOrderComplete(order))
     .map(({ supplierName, conditions, items }) => [
       supplierName,
       ...listRemainingItems(items).map(

@@ -11,6 +11,7 @@ import {
   BottomBar,
   Button,
   CardsSkeleton,
+  ConnectionHint,
   EmptyState,
   Header,
   List,
@@ -22,7 +23,11 @@ import type { SupplierOrder } from '../api';
 import { OrderCard } from '../components/OrderCard';
 import { PurchaseSheet } from '../components/PurchaseSheet';
 import { PurchaseSummary } from '../components/PurchaseSummary';
-import { composeOrderText, isPurchased } from '../domain/orders';
+import {
+  composeOrderText,
+  isOrderComplete,
+  sortOrders,
+} from '../domain/orders';
 import { useSupplierOrders } from '../hooks/useSupplierOrders';
 
 export function PurchaseListScreen({ route }: ScreenProps<'PurchaseList'>) {
@@ -67,7 +72,10 @@ export function PurchaseListScreen({ route }: ScreenProps<'PurchaseList'>) {
         {orders => (
           <>
             <List
-              items={orders.map(order => ({ ...order, id: order.supplierId }))}
+              items={sortOrders(orders).map(order => ({
+                ...order,
+                id: order.supplierId,
+              }))}
               onRefresh={query.refetch}
               header={orders.length > 0 && <PurchaseSummary orders={orders} />}
               empty={emptyState}
@@ -79,8 +87,9 @@ export function PurchaseListScreen({ route }: ScreenProps<'PurchaseList'>) {
                 />
               )}
             />
-            {orders.some(order => !order.items.every(isPurchased)) && (
+            {!orders.every(isOrderComplete) && (
               <BottomBar>
+                <ConnectionHint />
                 <Button
                   label={t('purchases.shareList')}
                   icon={Share}
