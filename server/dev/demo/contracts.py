@@ -133,5 +133,7 @@ def seed_contracts(firm: DemoFirm) -> None:
     db.session.execute(
         delete(Notification).where(Notification.category == NotificationCategory.PAYMENT)
     )
-    _request_on(contracts["Ruzafa flat"].milestones[2], firm.today - timedelta(days=2))
+    *_, tiling, handover, extra = contracts["Ruzafa flat"].milestones
+    handover.position, extra.position = extra.position, handover.position
+    _request_on(tiling, firm.today - timedelta(days=2))
     _dispute_last_milestone(contracts["Patraix kitchen"], firm.today)

@@ -7,7 +7,7 @@ from dev.fakes.payments import CANCELLED_MANDATES_KEY
 from plomada.contracts.gateway import GatewayRefusalError, GatewayUnavailableError, MandateEvent
 from plomada.contracts.mandates import cancel_user_mandates
 from plomada.contracts.models import MandateStatus, MilestoneState
-from plomada.contracts.tasks import get_gateway
+from plomada.contracts.tasks import cancel_gateway_mandate, get_gateway
 from plomada.core.redis import get_redis
 from plomada.services import get_services
 from tests.contracts.factories import create_mandate
@@ -108,6 +108,16 @@ def test_cancellation_reaches_the_gateway(member, project, mandate):
     member.delete(f"/projects/{project.id}/mandate")
 
     assert get_redis().smembers(CANCELLED_MANDATES_KEY) == {mandate.reference}
+
+
+def test_cancellation_is_retried_after_a_gateway_outage(mandate, monkeypatch):
+    cancel_mandate = Mock(side_effect=[GatewayUnavailableError, None])
+    monkeypatch.setattr(get_gateway(), "cancel_mandate", cancel_mandate)
+    monkeypatch.setattr(cancel_gateway_mandate.app.conf, "task_eager_propagates", False)
+
+    cancel_gateway_mandate.delay(mandate.reference)
+
+    assert cancel_mandate.call_count == 2
 
 
 def test_revoking_access_cancels_the_mandate(contractor, member, project, mandate):

@@ -67,6 +67,15 @@ def test_repeated_id_records_one_payment(contractor, project, milestone):
     assert list_entry_amounts(project) == ["400.00"]
 
 
+def test_repeated_id_with_another_amount_is_refused(contractor, milestone):
+    payment_id = str(uuid.uuid4())
+    record_payment(contractor, milestone, "100", id=payment_id)
+
+    response = record_payment(contractor, milestone, "150", id=payment_id)
+
+    assert response.json["message"] == "This payment was already recorded, for €100.00."
+
+
 def test_concurrent_payments_cannot_exceed_the_balance(contractor, project, milestone):
     body = {"amount": "300", "date": "2026-03-02", "method": "cash"}
 

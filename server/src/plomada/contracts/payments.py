@@ -60,7 +60,13 @@ def book_reversal(payment: Payment) -> None:
 
 def record_payment(milestone: Milestone, contractor: User, request: RecordPaymentRequest) -> None:
     payments = select(Payment).where(Payment.milestone_id == milestone.id)
-    if find_replayed_record(payments, request.id):
+    if stored_payment := find_replayed_record(payments, request.id):
+        if stored_payment.amount != request.amount:
+            message = _(
+                "This payment was already recorded, for %(amount)s.",
+                amount=format_euros(stored_payment.amount),
+            )
+            raise ConflictError("payment_already_recorded", message)
         return
     check_action(milestone, MilestoneAction.RECORD_PAYMENT)
     if request.amount > milestone.balance:

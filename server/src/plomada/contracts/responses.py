@@ -47,6 +47,7 @@ def describe_contract(contract: Contract, caller: User) -> ContractResponse:
         project_id=project.id,
         budget_id=contract.budget_id,
         created_at=contract.created_at,
+        project_name=project.name,
         company_name=project.company.name,
         client_name=project.client.name,
         iban=project.company.iban,

@@ -113,6 +113,7 @@ class ContractResponse(ResponseSchema):
     project_id: uuid.UUID
     budget_id: uuid.UUID
     created_at: datetime.datetime
+    project_name: str
     company_name: str
     client_name: str
     iban: str | None

@@ -37,7 +37,7 @@ function BudgetRows({
               t('contracts.terms.approvedOn', { date: formatDate(approvedAt) }),
           ]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
           trailing={
             <Text variant="label" isTabular>
               {formatMoney(total)}

@@ -30,6 +30,7 @@ import {
   isAwaitingTransfer,
   isPartlyPaid,
 } from '../domain/milestones';
+import { useContract } from '../hooks/useContract';
 
 type Props = { contract: Contract; milestone: Milestone };
 
@@ -120,11 +121,16 @@ function MilestoneFooter({ contract, milestone }: Props) {
 export function MilestoneScreen({ route }: ScreenProps<'Milestone'>) {
   const { t } = useTranslation();
   const { projectId, milestoneId } = route.params;
+  const projectName = useContract(projectId).data?.projectName;
   const findMilestone = (contract: Contract) =>
     contract.milestones.find(({ id }) => id === milestoneId);
 
   return (
-    <Screen header={<Header title={t('contracts.milestone')} />}>
+    <Screen
+      header={
+        <Header title={t('contracts.milestone')} subtitle={projectName} />
+      }
+    >
       <ContractQueryView
         projectId={projectId}
         renderFooter={contract => {

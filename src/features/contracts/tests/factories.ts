@@ -32,6 +32,7 @@ export function buildContract(
     projectId: 'project',
     budgetId: 'budget',
     createdAt: '2026-03-01T10:00:00Z',
+    projectName: 'Ruzafa flat',
     companyName: 'Reformas Albiol',
     clientName: 'Elena Soler',
     iban: 'ES9121000418450200051332',

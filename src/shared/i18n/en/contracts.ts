@@ -227,7 +227,7 @@ export const contracts = {
     label: 'Direct debit mandate',
     title: 'Direct debit',
     setUp: 'Set up direct debit',
-    offer: 'Pay what you approve, with no transfers',
+    offer: 'No transfers to make',
     account: 'Account ending in {{digits}}',
     assuranceTitle: 'You stay in control',
     assuranceMessage:

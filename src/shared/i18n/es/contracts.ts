@@ -228,7 +228,7 @@ export const contracts: typeof english = {
     label: 'Domiciliación',
     title: 'Domiciliación',
     setUp: 'Domiciliar los pagos',
-    offer: 'Paga lo que apruebes, sin transferencias',
+    offer: 'Sin hacer transferencias',
     account: 'Cuenta terminada en {{digits}}',
     assuranceTitle: 'Tú tienes el control',
     assuranceMessage:

@@ -2184,6 +2184,8 @@ export interface components {
              * Format: uuid
              */
             projectId: string;
+            /** Projectname */
+            projectName: string;
             /** Terms */
             terms: string;
             /** Total */
