@@ -113,7 +113,7 @@ def test_cancellation_reaches_the_gateway(member, project, mandate):
 def test_cancellation_is_retried_after_a_gateway_outage(mandate, monkeypatch):
     cancel_mandate = Mock(side_effect=[GatewayUnavailableError, None])
     monkeypatch.setattr(get_gateway(), "cancel_mandate", cancel_mandate)
-    monkeypatch.setattr(cancel_gateway_mandate.app.conf, "task_eager_propagates", False)
+    monkeypatch.setitem(cancel_gateway_mandate.app.conf, "task_eager_propagates", False)
 
     cancel_gateway_mandate.delay(mandate.reference)
 

@@ -55,7 +55,11 @@ function HistoryItem({
 }
 
 /** Newest first. */
-export function MilestoneHistory({ milestone }: { milestone: Milestone }) {
+export function MilestoneHistory({
+  milestone,
+}: {
+  milestone: Pick<Milestone, 'events'>;
+}) {
   const { t } = useTranslation();
   const events = [...milestone.events].reverse();
   return (
