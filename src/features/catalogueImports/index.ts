@@ -1,2 +1,2 @@
 export { catalogueImportsScreens } from './routes';
-export const CatalogueImportsScreen = () => null;
+export { CatalogueImportsScreen } from './screens/CatalogueImportsScreen';

@@ -1,1 +1,134 @@
-export const catalogueImports = {};
+export const catalogueImports = {
+  subtitle: 'Suppliers’ price lists',
+  pick: 'Choose a CSV file',
+  history: 'History',
+  fileHint:
+    'A file needs a code, a name and a price for each product. Up to 50 MB and 500,000 rows.',
+  uploadFailed: 'The file could not be uploaded. Choose it again.',
+  outcome: '{{added}} added · {{changed}} changed',
+  rowCount_one: '{{total}} row',
+  rowCount_other: '{{total}} rows',
+  line: 'Line {{line}}',
+  empty: {
+    title: 'Import your first price list',
+    message:
+      'Choose the file as the supplier sent it. You will see what changes before anything is saved.',
+  },
+  steps: {
+    file: 'File',
+    columns: 'Columns',
+    review: 'Review',
+    import: 'Import',
+  },
+  states: {
+    uploading: 'Uploading',
+    analyzing: 'Reading',
+    needs_input: 'Needs details',
+    ready: 'To review',
+    applying: 'Importing',
+    applied: 'Imported',
+    failed: 'Failed',
+  },
+  fields: {
+    sku: 'Code',
+    name: 'Name',
+    list_price: 'List price',
+    discount_pct: 'Discount',
+    supplier: 'Supplier',
+    category: 'Category',
+    unit: 'Unit',
+    finish: 'Finish',
+    image_urls: 'Images',
+    specs: 'Specifications',
+    training: 'Course',
+    ignored: 'Not imported',
+  },
+  progress: {
+    uploading: 'Uploading the file',
+    analyzing: 'Reading the file',
+    applying: 'Updating the catalogue',
+    hint: 'It carries on if you leave this screen.',
+  },
+  mapping: {
+    columns: 'Columns in the file',
+    column: 'Column {{number}}',
+    question: 'What does this column hold?',
+    contested:
+      'Several columns could be “{{field}}”. Check that the right one is chosen.',
+    unmapped: 'Choose a column for: {{fields}}.',
+    incomplete: 'Answer the questions marked in red.',
+    defaults: 'Not in the file',
+    defaultsHint:
+      'Products already in the catalogue keep their category and unit.',
+    submit: 'Preview changes',
+  },
+  decimalMark: {
+    question: 'The file has numbers like {{example}}. How does it write them?',
+    comma: 'Decimal comma: 1.234,56',
+    point: 'Decimal point: 1,234.56',
+  },
+  discountScale: {
+    question: 'The file has discounts like {{example}}. What do they mean?',
+    fraction: '0.2 means 20%',
+    percent: '0.2 means 0.2%',
+  },
+  summary: {
+    added: 'Added',
+    changed: 'Changed',
+    unchanged: 'Unchanged',
+    errors_one: '{{count}} row with an error',
+    errors_other: '{{count}} rows with errors',
+    errorsHint: 'Left out of the import',
+    headings_one: '{{count}} section heading skipped',
+    headings_other: '{{count}} section headings skipped',
+    newSuppliers_one: '{{count}} new supplier',
+    newSuppliers_other: '{{count}} new suppliers',
+    priceMoves: 'Prices that move more than 25% · {{total}}',
+    examples: 'First rows, as read',
+    product: '{{supplier}} · {{sku}}\nList {{price}}, {{discount}} off',
+    previousPrice: 'was {{price}}',
+  },
+  preview: {
+    title: 'Products to import',
+    fullList: 'Full list',
+    fullListHint:
+      'Deactivate these suppliers’ products that are not in the file.',
+    deactivated_one:
+      '{{count}} product is not in the file and will be deactivated.',
+    deactivated_other:
+      '{{count}} products are not in the file and will be deactivated.',
+    deactivateTitle_one: 'Deactivate {{count}} product?',
+    deactivateTitle_other: 'Deactivate {{count}} products?',
+    deactivateMessage:
+      'What is deactivated leaves the catalogue until a list includes it again. Budgets do not change.',
+    columns: 'Columns and defaults',
+    ignored: 'Not imported: {{headings}}',
+    noneIgnored: 'Every column is imported.',
+    reassurance: 'Nothing changes until you confirm.',
+    confirm: 'Confirm import',
+  },
+  result: {
+    title: 'Products imported',
+    message: 'The catalogue is updated. Existing budgets keep their prices.',
+    deactivated_one: '{{count}} product was deactivated.',
+    deactivated_other: '{{count}} products were deactivated.',
+  },
+  failure: {
+    title: 'This file was not imported',
+    back: 'Back to imports',
+  },
+  errors: {
+    title: 'Rows with errors',
+    hint: 'These rows are left out. Correct them in the file and import it again.',
+  },
+  headings: {
+    title: 'Section headings',
+    hint: 'These rows have a single cell, so they are not read as products.',
+  },
+  discard: {
+    action: 'Discard import',
+    title: 'Discard this import?',
+    message: 'The uploaded file is deleted. The catalogue does not change.',
+    done: 'Import discarded',
+  },
+};
