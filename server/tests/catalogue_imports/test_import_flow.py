@@ -7,6 +7,7 @@ import time_machine
 from plomada.catalogue_imports import applying, tasks
 from plomada.core.database import db, get_current_time
 from plomada.training.models import Course
+from tests.budgets.factories import create_budget
 from tests.catalogue.factories import create_product, create_supplier
 from tests.catalogue_imports.support import (
     HEADER,
@@ -57,6 +58,16 @@ def test_reimport_changes_the_price_of_the_same_product(operator):
     import_file(operator, build_csv(DEARER_TILE))
 
     assert [(item.id, item.list_price) for item in list_products()] == [(product.id, 80)]
+
+
+def test_reimport_changes_no_existing_budget(operator, contractor, project):
+    product = create_product(create_supplier(name="Alcor"), sku="A1")
+    budget = create_budget(project, lines=[{"productId": product.id, "unitPrice": "40"}])
+
+    import_file(operator, build_csv(DEARER_TILE))
+
+    assert product.discounted_price == 64
+    assert contractor.get(f"/budgets/{budget.id}").json["subtotal"] == "40.00"
 
 
 def test_imported_product_is_found_despite_a_typo(operator, contractor):

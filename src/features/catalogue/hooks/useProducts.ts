@@ -11,6 +11,7 @@ import {
 } from '@/shared/infrastructure/query';
 import type { ProductFilters, ProductSearch } from '../api';
 
+const TYPED_SEARCH_LIFETIME_MS = 24 * 60 * 60_000;
 const COUNT_STALE_TIME_MS = 5 * 60_000;
 
 /** The pages loaded so far, as one list. The last result stays while a new search loads. */
@@ -22,6 +23,7 @@ export function useProducts(search: ProductSearch) {
       api.get('/products', { query: { ...search, cursor: pageParam } }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
+    gcTime: search.query ? TYPED_SEARCH_LIFETIME_MS : Infinity,
     placeholderData: isOnline ? keepPreviousData : undefined,
   });
   return {

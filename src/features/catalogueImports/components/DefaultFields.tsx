@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useAllSuppliers } from '@/features/catalogue';
 import { matchesSearch } from '@/shared/domain/textSearch';
 import { FormChoiceField, FormTextField } from '@/shared/forms';
+import { unitSchema } from '@/shared/forms/FormUnitField';
 import { formatUnit } from '@/shared/i18n/format';
 import { Chip, ChipScroller, SectionTitle, Text } from '@/shared/ui';
 import type { MappingForm } from '../hooks/useMappingForm';
 
-const UNITS = ['ud', 'm2', 'ml', 'kg', 'h', 'm3', 'l', 't', 'pa'] as const;
 const MAX_SUGGESTION_COUNT = 10;
 
 function SupplierSuggestions({ form }: { form: MappingForm }) {
@@ -76,7 +76,10 @@ export function DefaultFields({ form }: { form: MappingForm }) {
           form={form}
           name="defaultUnit"
           label={t('catalogueImports.fields.unit')}
-          options={UNITS.map(value => ({ value, label: formatUnit(value) }))}
+          options={unitSchema.options.map(value => ({
+            value,
+            label: formatUnit(value),
+          }))}
         />
       )}
     </>
