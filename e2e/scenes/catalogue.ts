@@ -17,6 +17,14 @@ async function openCatalogue(phone: Phone) {
   await phone.getText(TILE).waitFor();
 }
 
+async function openQuantitySheet(phone: Phone) {
+  await phone.openProject('Benimaclet bathroom');
+  await phone.tapText(phone.t('budgets.name.budget', { version: 1 }));
+  await phone.tapButton(phone.t('budgets.editor.addProduct'));
+  await phone.tapButton(phone.t('catalogue.add', { name: TILE }));
+  await phone.fillField(phone.t('catalogue.picker.quantity'), '8.8');
+}
+
 async function openPreview(phone: Phone) {
   await pickPriceList(phone, 'Tarifa 2027.csv', PRICE_LIST);
   await phone.getText(phone.t('catalogueImports.preview.title')).waitFor();
@@ -77,12 +85,29 @@ export const catalogueScenes: Scene[] = [
     await phone.tapButton(phone.t('common.tabs.suppliers'));
     await phone.tapText('Baños Serrella');
   }),
+  {
+    name: 'catalogue-picker-quantity',
+    account: 'contractor',
+    open: openQuantitySheet,
+  },
+  {
+    name: 'catalogue-picker-selected',
+    account: 'contractor',
+    async open(phone) {
+      await openQuantitySheet(phone);
+      await phone.tapButton(phone.t('catalogue.picker.add'));
+    },
+  },
   createOperatorScene('suppliers', openOperatorSuppliers),
   createOperatorScene('supplier-form', async phone => {
     await openOperatorSuppliers(phone);
     await phone.tapText('Azulejos Mirta');
   }),
   createOperatorScene('imports', async () => {}),
+  createOperatorScene('history', async phone => {
+    await openPreview(phone);
+    await phone.tapButton(phone.t('common.back'));
+  }),
   createOperatorScene('mapping', async phone => {
     await pickPriceList(phone, 'bañeras.csv', BARE_LIST);
     await phone.tapText('Importe');

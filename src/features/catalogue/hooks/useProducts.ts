@@ -4,14 +4,10 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { api } from '@/shared/infrastructure/api';
-import {
-  mapQueryState,
-  queryKeys,
-  useIsOnline,
-} from '@/shared/infrastructure/query';
+import { queryKeys, useIsOnline } from '@/shared/infrastructure/query';
+import { usePagedList } from '@/shared/infrastructure/query/usePagedList';
 import type { ProductFilters, ProductSearch } from '../api';
 
-const TYPED_SEARCH_LIFETIME_MS = 24 * 60 * 60_000;
 const COUNT_STALE_TIME_MS = 5 * 60_000;
 
 /** The pages loaded so far, as one list. The last result stays while a new search loads. */
@@ -23,23 +19,11 @@ export function useProducts(search: ProductSearch) {
       api.get('/products', { query: { ...search, cursor: pageParam } }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    gcTime: search.query ? TYPED_SEARCH_LIFETIME_MS : Infinity,
     placeholderData: isOnline ? keepPreviousData : undefined,
   });
   return {
-    ...mapQueryState(query, ({ pages }) => {
-      // An import between two pages can shift a product onto both.
-      const products = pages.flatMap(page => page.items);
-      return [...new Map(products.map(item => [item.id, item])).values()];
-    }),
+    ...usePagedList(query),
     correctedQuery: query.data?.pages[0]?.correctedQuery,
-    hasNextPage: query.hasNextPage,
-    isNextPageFailed: query.isFetchNextPageError && !query.isFetching,
-    loadNextPage() {
-      if (query.hasNextPage && !query.isFetching) {
-        void query.fetchNextPage();
-      }
-    },
   };
 }
 

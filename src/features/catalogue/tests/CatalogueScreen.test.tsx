@@ -16,7 +16,9 @@ async function typeSearch(text: string) {
 }
 
 async function expectOnlyTap() {
-  await waitFor(() => expect(screen.queryByText(TILE.name)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(TILE.name)).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText(TAP.name)).toBeOnTheScreen();
 }
 

@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { renderScreen } from '@/testing';
 import type { Product } from '../api';
 import { ProductPicker } from '../components/ProductPicker';
@@ -18,8 +23,9 @@ async function pressButton(name: string) {
 
 async function addProduct(product: Product, qty: string) {
   await pressButton(`Add ${product.name}`);
-  fireEvent.changeText(await screen.findByLabelText('Quantity'), qty);
-  await pressButton('Add');
+  const sheet = within(await screen.findByLabelText(product.name));
+  fireEvent.changeText(sheet.getByLabelText('Quantity'), qty);
+  fireEvent.press(sheet.getByText('Add'));
 }
 
 test('several products are handed over with their quantities', async () => {
@@ -63,7 +69,7 @@ test('a selected product can be removed', async () => {
   await pressButton(`Change the quantity of ${TILE.name}`);
   await pressButton('Remove');
 
-  expect(screen.queryByText(/^Done/)).toBeNull();
+  expect(screen.queryByText(/^Done/)).not.toBeOnTheScreen();
 });
 
 test('a failed save keeps the selection', async () => {

@@ -19,14 +19,16 @@ function renderProduct(detail = DETAIL) {
   });
 }
 
-test.each(['9.5 mm', 'Free delivery.', 'Laying tile', 'Save €10.00 · excl. VAT'])(
-  'the detail shows "%s"',
-  async text => {
-    await renderProduct();
+test.each([
+  '9.5 mm',
+  'Free delivery.',
+  'Laying tile',
+  'Save €10.00 · excl. VAT',
+])('the detail shows "%s"', async text => {
+  await renderProduct();
 
-    expect(await screen.findByText(text)).toBeOnTheScreen();
-  },
-);
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
 
 test('"Add to budget" passes the product on', async () => {
   const { onNavigate } = await renderProduct();
@@ -44,5 +46,5 @@ test('a withdrawn product cannot be added', async () => {
 
   await screen.findByText(/no longer on sale/);
 
-  expect(screen.queryByText('Add to budget')).toBeNull();
+  expect(screen.queryByText('Add to budget')).not.toBeOnTheScreen();
 });

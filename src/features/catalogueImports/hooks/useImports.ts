@@ -5,7 +5,8 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '@/shared/infrastructure/api';
-import { mapQueryState, queryKeys } from '@/shared/infrastructure/query';
+import { queryKeys } from '@/shared/infrastructure/query';
+import { usePagedList } from '@/shared/infrastructure/query/usePagedList';
 import { isRunning } from '../domain/importState';
 
 const PROGRESS_INTERVAL_MS = 700;
@@ -33,16 +34,14 @@ export function useImportHistory() {
       state.data?.pages.some(page => page.items.some(isRunning)) === true &&
       HISTORY_INTERVAL_MS,
   });
-  const history = mapQueryState(query, ({ pages }) =>
-    pages.flatMap(page => page.items),
-  );
+  const history = usePagedList(query);
   useSupplierRefresh(
     history.data
       ?.filter(job => job.state === 'applied')
       .map(job => job.id)
       .join(),
   );
-  return { ...history, loadNextPage: () => void query.fetchNextPage() };
+  return history;
 }
 
 export function useImport(importId: string) {
@@ -66,20 +65,19 @@ export function useImportIssues(importId: string, isHeading: boolean) {
       importId,
       isHeading,
     ],
-    queryFn: ({ pageParam }) =>
-      api.get('/operator/imports/{import_id}/issues', {
+    async queryFn({ pageParam }) {
+      const page = await api.get('/operator/imports/{import_id}/issues', {
         path: { import_id: importId },
         query: { cursor: pageParam, isHeading },
-      }),
+      });
+      const items = page.items.map(item => ({
+        ...item,
+        id: String(item.line),
+      }));
+      return { ...page, items };
+    },
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: page => page.nextCursor,
   });
-  return {
-    ...mapQueryState(query, ({ pages }) =>
-      pages.flatMap(page =>
-        page.items.map(item => ({ ...item, id: String(item.line) })),
-      ),
-    ),
-    loadNextPage: () => void query.fetchNextPage(),
-  };
+  return usePagedList(query);
 }
