@@ -75,8 +75,10 @@ def _has_access(socket_id: str, token: str) -> bool:
 def _watch_access(context: AppContext, socket_id: str, token: str, expires_at: float) -> None:
     """Disconnect when `token` expires, or after a revocation that Redis did not deliver."""
     server = get_socket_server()
-    while server.rooms(socket_id):
-        server.sleep(max(0, min(ACCESS_CHECK_INTERVAL_SECONDS, expires_at - time.time())))
+    while True:
+        server.sleep(min(ACCESS_CHECK_INTERVAL_SECONDS, max(expires_at - time.time(), 1)))
+        if not server.manager.is_connected(socket_id, "/"):
+            return
         with context:
             if not _has_access(socket_id, token):
                 server.disconnect(socket_id, ignore_queue=True)

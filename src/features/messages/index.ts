@@ -1,3 +1,5 @@
-export const MessagesTab = (_props: { projectId: string }) => null;
-export const MessageEffects = () => null;
-export const useUnreadMessageCounts = (): Record<string, number> => ({});
+export { MessageEffects } from './components/MessageEffects';
+export { MessagesTab } from './components/MessagesTab';
+export { prefetchMessages } from './hooks/useMessages';
+export { isThreadOpen } from './hooks/useOpenThread';
+export { useUnreadMessageCounts } from './hooks/useUnreadMessageCounts';

@@ -1,5 +1,5 @@
+export { ActivityButton } from './components/ActivityButton';
+export { NotificationEffects } from './components/NotificationEffects';
+export { useUnreadNotificationCount } from './hooks/useNotifications';
 export { notificationsScreens } from './routes';
-export const ActivityScreen = () => null;
-export const ActivityButton = () => null;
-export const NotificationEffects = () => null;
-export const useUnreadNotificationCount = (): number => 0;
+export { ActivityScreen } from './screens/ActivityScreen';

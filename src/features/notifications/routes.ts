@@ -1,4 +1,6 @@
 import type { ScreenDefinition } from '@/shared/navigation';
+import { ActivityScreen } from './screens/ActivityScreen';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 
 declare module '@/shared/navigation' {
   interface StackRoutes {
@@ -7,4 +9,7 @@ declare module '@/shared/navigation' {
   }
 }
 
-export const notificationsScreens: ScreenDefinition[] = [];
+export const notificationsScreens: ScreenDefinition[] = [
+{name: 'Activity', component: ActivityScreen, audiences: ['contractor']},
+{name: 'NotificationSettings', component: NotificationSettingsScreen, audiences: ['contractor', 'client']},
+];
