@@ -73,6 +73,7 @@ def manager(proxy, monkeypatch):
     wait_until(lambda: get_redis().publish(manager.channel, "subscribed") and manager.payloads)
     yield manager
     manager.server.sleep.side_effect = ListenerStoppedError
+    proxy.is_frozen = True
     proxy.close_connections()
     thread.join()
 

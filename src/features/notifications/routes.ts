@@ -10,6 +10,10 @@ declare module '@/shared/navigation' {
 }
 
 export const notificationsScreens: ScreenDefinition[] = [
-{name: 'Activity', component: ActivityScreen, audiences: ['contractor']},
-{name: 'NotificationSettings', component: NotificationSettingsScreen, audiences: ['contractor', 'client']},
+  { name: 'Activity', component: ActivityScreen, audiences: ['contractor'] },
+  {
+    name: 'NotificationSettings',
+    component: NotificationSettingsScreen,
+    audiences: ['contractor', 'client'],
+  },
 ];

@@ -46,7 +46,7 @@ class SocketManager(RedisManager):
 
     def _listen(self) -> Iterator[str]:
         redis = create_redis_client(self.redis_url)
-        has_failed = False
+        has_subscribed = False
         while True:
             try:
                 with redis.pubsub() as subscription:
@@ -55,10 +55,12 @@ class SocketManager(RedisManager):
                         message = _receive_message(subscription)
                         if message["type"] == "message":
                             yield message["data"]
-                        elif message["type"] == "subscribe" and has_failed:
-                            self._disconnect_local_sockets()
+                        elif message["type"] == "subscribe":
+                            # redis-py can also resubscribe by itself, without an error.
+                            if has_subscribed:
+                                self._disconnect_local_sockets()
+                            has_subscribed = True
             except RedisError as error:
                 logger.error("The subscription to %s is lost: %s", self.channel, error)
-                has_failed = True
                 self._disconnect_local_sockets()
                 self.server.sleep(RESUBSCRIBE_DELAY_SECONDS)

@@ -73,7 +73,12 @@ export function MessageBubble(props: Props) {
       )}
     >
       {shouldShowSender && (
-        <Text variant="caption" weight="semibold" color="link" numberOfLines={1}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="link"
+          numberOfLines={1}
+        >
           {message.senderName}
         </Text>
       )}

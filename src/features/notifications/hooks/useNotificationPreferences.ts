@@ -4,7 +4,11 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { api, getErrorMessage, type Schemas } from '@/shared/infrastructure/api';
+import {
+  api,
+  getErrorMessage,
+  type Schemas,
+} from '@/shared/infrastructure/api';
 import { queryKeys } from '@/shared/infrastructure/query';
 import { showToast } from '@/shared/ui';
 

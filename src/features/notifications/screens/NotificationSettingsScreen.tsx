@@ -36,7 +36,9 @@ export function NotificationSettingsScreen() {
       caption={t(`notifications.categories.${preference.category}.caption`)}
       value={preference.isPushEnabled}
       isDisabled={!isOnline}
-      onChange={isPushEnabled => changePreference(preference, { isPushEnabled })}
+      onChange={isPushEnabled =>
+        changePreference(preference, { isPushEnabled })
+      }
     />
   );
   const renderEmailSwitch = (preference: Preference) => (
@@ -70,7 +72,9 @@ export function NotificationSettingsScreen() {
               />
             )}
             <RowGroup>{preferences.map(renderPushSwitch)}</RowGroup>
-            <Text variant="caption">{t('notifications.settings.pushNote')}</Text>
+            <Text variant="caption">
+              {t('notifications.settings.pushNote')}
+            </Text>
             <SectionTitle title={t('notifications.settings.email')} />
             {!isEmailConfirmed && (
               <Notice

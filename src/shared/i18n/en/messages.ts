@@ -12,8 +12,10 @@ export const messages = {
   partial: 'Earlier messages will appear once they load.',
   empty: {
     title: 'No messages yet',
-    contractor: 'Ask about a finish or arrange a visit. What you agree stays here, with the project.',
-    client: 'Ask your contractor anything about the work. Their answers stay here, with the project.',
+    contractor:
+      'Ask about a finish or arrange a visit. What you agree stays here, with the project.',
+    client:
+      'Ask your contractor anything about the work. Their answers stay here, with the project.',
   },
   discard: {
     action: 'Discard',

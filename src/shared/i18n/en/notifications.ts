@@ -9,8 +9,10 @@ export const notifications = {
   older: 'Show earlier activity',
   empty: {
     title: 'Nothing has happened yet',
-    contractor: 'When a client answers a budget, approves a payment or writes to you, it shows here.',
-    client: 'New budgets, progress reports, payment requests and messages show here.',
+    contractor:
+      'When a client answers a budget, approves a payment or writes to you, it shows here.',
+    client:
+      'New budgets, progress reports, payment requests and messages show here.',
   },
   categories: {
     message: { title: 'Messages', caption: 'New messages in a project' },
@@ -23,8 +25,10 @@ export const notifications = {
     open: 'Notification settings',
     title: 'Notifications',
     push: 'On your phone',
-    pushNote: 'These arrive while Plomada is running. Activity always lists everything.',
-    blocked: 'Your phone blocks notifications from Plomada. Open its settings to allow them.',
+    pushNote:
+      'These arrive while Plomada is running. Activity always lists everything.',
+    blocked:
+      'Your phone blocks notifications from Plomada. Open its settings to allow them.',
     email: 'By e-mail',
     emailSwitch: '{{category}} by e-mail',
     emailNote: 'Sent to {{email}}, also when the app is closed.',

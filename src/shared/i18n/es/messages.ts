@@ -14,8 +14,10 @@ export const messages: typeof english = {
   partial: 'Los mensajes anteriores aparecerán cuando se carguen.',
   empty: {
     title: 'Aún no hay mensajes',
-    contractor: 'Consulta un acabado o concierta una visita. Lo acordado queda aquí, con la obra.',
-    client: 'Pregunta lo que quieras a tu empresa de reformas. Sus respuestas quedan aquí, con la obra.',
+    contractor:
+      'Consulta un acabado o concierta una visita. Lo acordado queda aquí, con la obra.',
+    client:
+      'Pregunta lo que quieras a tu empresa de reformas. Sus respuestas quedan aquí, con la obra.',
   },
   discard: {
     action: 'Descartar',

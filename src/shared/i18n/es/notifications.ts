@@ -11,8 +11,10 @@ export const notifications: typeof english = {
   older: 'Ver actividad anterior',
   empty: {
     title: 'Aún no hay novedades',
-    contractor: 'Cuando un cliente responda a un presupuesto, apruebe un pago o te escriba, lo verás aquí.',
-    client: 'Aquí verás los nuevos presupuestos, partes, solicitudes de pago y mensajes.',
+    contractor:
+      'Cuando un cliente responda a un presupuesto, apruebe un pago o te escriba, lo verás aquí.',
+    client:
+      'Aquí verás los nuevos presupuestos, partes, solicitudes de pago y mensajes.',
   },
   categories: {
     message: { title: 'Mensajes', caption: 'Mensajes nuevos en una obra' },
@@ -25,8 +27,10 @@ export const notifications: typeof english = {
     open: 'Ajustes de notificaciones',
     title: 'Notificaciones',
     push: 'En tu móvil',
-    pushNote: 'Llegan mientras Plomada está en marcha. En Actividad siempre aparece todo.',
-    blocked: 'Tu móvil bloquea las notificaciones de Plomada. Abre sus ajustes para permitirlas.',
+    pushNote:
+      'Llegan mientras Plomada está en marcha. En Actividad siempre aparece todo.',
+    blocked:
+      'Tu móvil bloquea las notificaciones de Plomada. Abre sus ajustes para permitirlas.',
     email: 'Por correo',
     emailSwitch: '{{category}} por correo',
     emailNote: 'Se envían a {{email}}, también con la app cerrada.',
