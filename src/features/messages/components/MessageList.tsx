@@ -45,7 +45,8 @@ export function MessageList({ projectId, rows }: Props) {
   );
 
   return (
-    <View className="flex-1">
+    // The margin lets the bubbles scroll up to the line under the project's tabs.
+    <View className="-mt-3 flex-1">
       <FlatList
         ref={listRef}
         inverted

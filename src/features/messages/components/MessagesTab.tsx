@@ -57,7 +57,7 @@ export function MessagesTab({ projectId }: { projectId: string }) {
   return (
     <>
       {participants?.length === 1 && (
-        <View className="px-5 pb-2">
+        <View className="px-5 pb-3">
           <Notice
             icon={UserPlus}
             message={t('messages.noClient')}
@@ -66,7 +66,7 @@ export function MessagesTab({ projectId }: { projectId: string }) {
         </View>
       )}
       {query.isPartial && (
-        <View className="px-5 pb-2">
+        <View className="px-5 pb-3">
           <Notice tone="neutral" message={t('messages.partial')} />
         </View>
       )}
