@@ -9,7 +9,7 @@ import {
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
   execSync(
-    'command -v chromium || command -v chromium-browser || (echo "Chromium is missing. Install it or set CHROMIUM_PATH." >&2; exit 1)',
+    'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || (echo "Chromium is missing. Install it or set CHROMIUM_PATH." >&2; exit 1)',
     { encoding: 'utf8' },
   ).trim();
 

@@ -1,5 +1,5 @@
 export type { Client } from './api';
 export { ClientFormSheet } from './components/ClientFormSheet';
 export { ClientPickerSheet } from './components/ClientPickerSheet';
-export { useClients } from './hooks/useClients';
+export { prefetchClients, useClients } from './hooks/useClients';
 export { ClientsScreen } from './screens/ClientsScreen';

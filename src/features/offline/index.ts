@@ -1,3 +1,3 @@
+export { OfflinePrefetch } from './components/OfflinePrefetch';
 export { SyncBanner } from './components/SyncBanner';
 export { offlineScreens } from './routes';
-export const OfflinePrefetch = () => null;

@@ -30,7 +30,10 @@ export const WRITE_SUBJECTS: Record<QueuedTopic, WriteSubject> = {
   },
   estimates: {
     icon: Ruler,
-    getRoute: () => ({ name: 'Estimates', params: undefined }),
+    getRoute: estimateId => ({
+      name: 'EstimateEditor',
+      params: { estimateId },
+    }),
   },
   lessonProgress: { icon: GraduationCap },
   messages: {
@@ -57,9 +60,9 @@ export const WRITE_SUBJECTS: Record<QueuedTopic, WriteSubject> = {
   },
   reports: {
     icon: Camera,
-    getRoute: (_id, projectId) => ({
+    getRoute: (reportId, projectId) => ({
       name: 'ReportComposer',
-      params: { projectId },
+      params: { projectId, reportId },
     }),
   },
 };

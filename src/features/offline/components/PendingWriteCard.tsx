@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { CommonActions } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatRelativeDay, formatTime } from '@/shared/i18n/format';

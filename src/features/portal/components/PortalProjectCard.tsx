@@ -1,6 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MediaImage } from '@/features/media';
 import { useUnreadMessageCounts } from '@/features/messages';
 import {
   isProjectOpen,
@@ -25,6 +26,9 @@ export function PortalProjectCard({ project }: { project: PortalProject }) {
 
   return (
     <Card isFlush onPress={openProject}>
+      {project.latestPhoto && (
+        <MediaImage media={project.latestPhoto} className="h-44" />
+      )}
       <View className="gap-3 p-4">
         <View className="gap-0.5">
           <View className="flex-row items-center gap-2">
