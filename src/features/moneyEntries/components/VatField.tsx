@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { subtractMoney } from '@/shared/domain/arithmetic';
+import { extractVat } from '@/shared/domain/includedVat';
 import {
   type Form,
   FormChoiceField,
@@ -13,7 +14,6 @@ import {
   type EntryFields,
   type EntryFormValues,
 } from '../domain/entryForm';
-import { extractVat } from '../domain/vat';
 
 type Props = { form: Form<EntryFormValues, EntryFields>; vatPcts: string[] };
 

@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 import type { FormMedia } from '@/features/media';
 import { roundMoney } from '@/shared/domain/arithmetic';
+import { extractVat } from '@/shared/domain/includedVat';
 import {
   createTextSchema,
   moneySchema,
@@ -12,7 +13,7 @@ import {
 import { i18n } from '@/shared/i18n';
 import { formatDecimalInput } from '@/shared/i18n/format';
 import { type EntryCategory, isRefund, type MoneyEntry } from './entries';
-import { extractVat, findVatPct } from './vat';
+import { findVatPct } from './vat';
 
 /** The value of `vatRate` when the user types the VAT as an amount. */
 export const CUSTOM_VAT = 'custom';

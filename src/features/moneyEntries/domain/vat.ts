@@ -1,14 +1,9 @@
 import Big from 'big.js';
-import { roundMoney } from '@/shared/domain/arithmetic';
+import { extractVat } from '@/shared/domain/includedVat';
 import type { EntryCategory } from './entries';
 
 export const STANDARD_VAT_PCT = '21';
 const COMMON_VAT_PCTS = [STANDARD_VAT_PCT, '10', '0'];
-
-/** The VAT that `amount` includes. */
-export function extractVat(amount: string, vatPct: string): string {
-  return roundMoney(Big(amount).times(vatPct).div(Big(vatPct).plus(100)));
-}
 
 /** The common rates and the company's, highest first and without trailing zeros. */
 export function listVatPcts(companyVatPct: string): string[] {

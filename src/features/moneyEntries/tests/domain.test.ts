@@ -1,7 +1,8 @@
+import { extractVat } from '@/shared/domain/includedVat';
 import { calculateTotals, sortEntries, sumByCategory } from '../domain/entries';
 import { entryFormSchema, toFormValues } from '../domain/entryForm';
 import { calculateForecast } from '../domain/forecast';
-import { extractVat, listVatPcts } from '../domain/vat';
+import { listVatPcts } from '../domain/vat';
 import { buildExpense, buildIncome, buildPlan } from './fixtures';
 
 describe('calculateTotals', () => {
