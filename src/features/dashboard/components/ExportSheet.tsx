@@ -3,6 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/shared/infrastructure/api';
+import { useFileSharing } from '@/shared/infrastructure/useFileSharing';
 import {
   Button,
   ConnectionHint,
@@ -11,15 +12,20 @@ import {
   RowGroup,
   Sheet,
 } from '@/shared/ui';
+import { fetchExport, requestExport } from '../api';
 import { formatPeriod, type Period } from '../domain/periods';
-import { useExportSharing } from '../hooks/useExportSharing';
 import { PendingEntriesNotice } from './PendingEntriesNotice';
 
 type Props = { period: Period; onClose: () => void };
 
 export function ExportSheet({ period, onClose }: Props) {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useExportSharing(period);
+  const { mutate, isPending, error } = useFileSharing({
+    contentType: 'application/zip',
+    failureMessage: t('dashboard.export.failed'),
+    requestFile: requestExport,
+    fetchFile: fetchExport,
+  });
   return (
     <Sheet
       title={t('dashboard.export.title')}
@@ -47,7 +53,7 @@ export function ExportSheet({ period, onClose }: Props) {
         label={t(`dashboard.export.${isPending ? 'preparing' : 'share'}`)}
         isLoading={isPending}
         needsConnection
-        onPress={() => mutate(undefined, { onSuccess: onClose })}
+        onPress={() => mutate(period, { onSuccess: onClose })}
       />
     </Sheet>
   );

@@ -52,7 +52,7 @@ test("a cancelled project's entry is labelled", async () => {
 test("a ranked project opens that project's Money tab", async () => {
   const { onNavigate } = await renderPeriod();
 
-  fireEvent.press(screen.getByText('Projects'));
+  fireEvent.press(screen.getByRole('tab', { name: 'Projects' }));
   fireEvent.press(await screen.findByText('Ruzafa flat'));
 
   expect(onNavigate.mock.calls[0][0].payload.params).toEqual({

@@ -21,7 +21,11 @@ import {
   type MoneyEntry,
   sortEntries,
 } from '../domain/entries';
-import { useCostPlan, useMoneyEntries } from '../hooks/useMoneyEntries';
+import {
+  useCostPlan,
+  useMoneyEntries,
+  useRefusedEntryIds,
+} from '../hooks/useMoneyEntries';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { CostPlanCard } from './CostPlanCard';
 import { EntryRow } from './EntryRow';
@@ -40,18 +44,20 @@ export function MoneyTab({ projectId }: { projectId: string }) {
   const navigation = useStackNavigation();
   const query = useMoneyEntries(projectId);
   const { data: plan, refetch: refetchPlan } = useCostPlan(projectId);
+  const refusedIds = useRefusedEntryIds();
   const [shownKind, setShownKind] = useState<EntryKind | null>(null);
   const openForm = (kind: EntryKind) =>
     navigation.navigate('MoneyEntryForm', { kind, projectId });
 
-  function renderSummary(entries: MoneyEntry[]) {
+  function renderSummary(listedEntries: MoneyEntry[]) {
+    const entries = listedEntries.filter(({ id }) => !refusedIds.includes(id));
     return (
       <>
         <ProjectMarginCard totals={calculateTotals(entries)} />
         {plan?.hasApprovedBudget && (
           <CostPlanCard plan={plan} entries={entries} />
         )}
-        {entries.length > 0 && (
+        {listedEntries.length > 0 && (
           <KindFilter kind={shownKind} onChange={setShownKind} />
         )}
         {shownKind === 'expense' && <CategoryBreakdown entries={entries} />}

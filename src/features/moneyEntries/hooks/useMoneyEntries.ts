@@ -7,6 +7,7 @@ import { queryKeys } from '@/shared/infrastructure/query';
 import {
   useIsPendingCreation,
   useQueuedList,
+  useTopicWrites,
 } from '@/shared/infrastructure/queue';
 import { fetchCostPlan, fetchEntries } from '../api';
 
@@ -34,6 +35,13 @@ export function useMoneyEntries(projectId: string) {
   return useQueuedList('moneyEntries', projectId, () =>
     fetchEntries(projectId),
   );
+}
+
+/** The entries that the server refused to create. They stay in the list, but out of the totals. */
+export function useRefusedEntryIds(): string[] {
+  return useTopicWrites('moneyEntries')
+    .filter(write => write.operation === 'create' && write.state === 'refused')
+    .map(write => write.record.id);
 }
 
 export function useCostPlan(projectId: string) {

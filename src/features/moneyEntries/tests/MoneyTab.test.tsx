@@ -32,6 +32,7 @@ async function addExpenseOffline(routes: StubRoutes) {
   fireEvent.changeText(amountField, '500');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await screen.findByText('Pending');
+  return { setIsOnline };
 }
 
 test('a project without income shows a dash for the percentage', async () => {
@@ -44,6 +45,18 @@ test('a pending entry counts in the totals', async () => {
   await addExpenseOffline(buildRoutes([buildIncome({ amount: '2000.00' })]));
 
   expect(screen.getByText('75.0%')).toBeOnTheScreen();
+});
+
+test('a refused entry stays in the list and leaves the totals', async () => {
+  const { setIsOnline } = await addExpenseOffline({
+    ...buildRoutes([buildIncome({ amount: '2000.00' })]),
+    [`POST ${ENTRIES_PATH}`]: new StubFailure(422, { message: 'Refused.' }),
+  });
+
+  await setIsOnline(true);
+
+  expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+  expect(screen.getByText('100.0%')).toBeOnTheScreen();
 });
 
 test("pending entries are not totalled without the server's list", async () => {
