@@ -4,7 +4,7 @@ import { type GestureResponderEvent, View } from 'react-native';
 import { formatMarginPercent } from '@/shared/i18n/format';
 import { Card, Text } from '@/shared/ui';
 import type { Dashboard } from '../api';
-import { buildChartGeometry } from '../domain/chartGeometry';
+import { buildChartGeometry, calculateTicks } from '../domain/chartGeometry';
 import { formatMonth } from '../domain/periods';
 import { MarginPlot, PLOT_HEIGHT } from './MarginPlot';
 import { MonthFigures } from './MonthFigures';
@@ -27,8 +27,8 @@ export function MarginChart({ months }: Pick<Dashboard, 'months'>) {
   const values = months.map(({ totals: { marginPct } }) =>
     marginPct === null ? null : Number(marginPct),
   );
-  const hasLongTicks = values.some(
-    value => value !== null && (value < 0 || value > 75),
+  const hasLongTicks = calculateTicks(values).some(
+    tick => tick < 0 || tick >= 100,
   );
   const geometry = buildChartGeometry(values, {
     left: hasLongTicks ? WIDE_AXIS_WIDTH : AXIS_WIDTH,
@@ -53,7 +53,8 @@ export function MarginChart({ months }: Pick<Dashboard, 'months'>) {
       </Text>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={t('dashboard.chart.title')}
         aria-valuemin={0}
         aria-valuemax={lastIndex}

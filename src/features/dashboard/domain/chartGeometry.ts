@@ -40,7 +40,8 @@ function listTicks(min: number, max: number, step: number): number[] {
 }
 
 /** Round ticks in ascending order. They include 0 when a value is negative. */
-export function calculateTicks(values: number[]): number[] {
+export function calculateTicks(valuesWithGaps: (number | null)[]): number[] {
+  const values = valuesWithGaps.filter(value => value !== null);
   if (values.length === 0) {
     return EMPTY_TICKS;
   }
@@ -68,7 +69,7 @@ function splitAtGaps(points: Point[]): Point[][] {
 }
 
 export function buildChartGeometry(values: (number | null)[], frame: Frame) {
-  const ticks = calculateTicks(values.filter(value => value !== null));
+  const ticks = calculateTicks(values);
   const [min, max] = [Math.min(...ticks), Math.max(...ticks)];
   const columnWidth = (frame.right - frame.left) / (values.length - 1);
   const getX = (index: number) => frame.left + index * columnWidth;

@@ -65,7 +65,7 @@ test("a period that is not cached never shows another period's totals", async ()
 
 test("touching the chart shows that month's figures", async () => {
   await renderDashboard();
-  const chart = screen.getByRole('slider');
+  const chart = screen.getByRole('adjustable');
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
 
   fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 50 } });
@@ -77,11 +77,11 @@ test("touching the chart shows that month's figures", async () => {
 test('a screen reader steps through the months', async () => {
   await renderDashboard();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'December 2026: no income',
   });
 });
