@@ -189,8 +189,8 @@ def test_cost_plan_sums_the_approved_budget_and_change_orders(contractor, projec
         (BudgetKind.BUDGET, BudgetState.APPROVED),
         (BudgetKind.CHANGE_ORDER, BudgetState.APPROVED),
     ]:
-        budget = create_budget(project, kind=kind, state=state)
-        budget.subtotal, budget.planned_cost, budget.uncosted_line_count = 1000, 700, 1
+        lines = [{"unit_price": "900", "unit_cost": "700"}, {"unit_price": "100"}]
+        create_budget(project, state, lines, kind)
 
     assert contractor.get(f"/projects/{project.id}/cost-plan").json == {
         "hasApprovedBudget": True,
