@@ -151,31 +151,30 @@ test('a returned debit fails the milestone and reverses its income', async ({
   ]);
 });
 
-test('an approved change order adds a milestone', async ({ openApp }) => {
-  const { contractor, client, project } = await createRequestedMilestone();
-  const phone = await openContractTab(openApp, contractor);
-  const line = {
-    description: 'Niche',
-    unit: 'pa',
-    qty: '1',
-    unitPrice: '250',
-    vatPct: '0',
-  };
-  const { id: budgetId, revision } = await contractor.post<
-    Schemas['BudgetResponse']
-  >(`/projects/${project.id}/budgets`, {
-    kind: 'change_order',
-    title: 'Shower niche',
-    lines: [line],
-  });
-  await contractor.post(`/budgets/${budgetId}/send`, { revision });
+test('a change order from the Contract tab adds a milestone once approved', async ({
+  openApp,
+}) => {
+  const { contractor, client } = await createRequestedMilestone();
+  const contractorPhone = await openContractTab(openApp, contractor);
+  await contractorPhone.tapText('New change order');
+  await contractorPhone.tapButton('Free line');
+  await contractorPhone.fillField('Description', 'Shower niche');
+  await contractorPhone.fillField('Quantity', '1');
+  await contractorPhone.fillField('Unit price', '200');
+  await contractorPhone.tapButton('Save line');
+  await contractorPhone.tapButton('Send to client');
+  await contractorPhone.tapButton('Send now');
+  await expect(contractorPhone.getText('Change order 1 sent')).toBeVisible();
+  await contractorPhone.tapButton('Back');
 
-  await client.post(`/portal/budgets/${budgetId}/approve`);
+  const clientPhone = await openApp(client);
+  await clientPhone.tapText('€242.00');
+  await clientPhone.tapButton(/^Approve with obligation to pay/);
 
-  await expect(getMilestoneRow(phone, 'Shower niche')).toContainText(
-    '€250.00 · change order 1',
-  );
-  await expect(phone.getText('of €1,250.00')).toBeVisible();
+  await expect(
+    getMilestoneRow(contractorPhone, 'Change order 1'),
+  ).toContainText('€242.00');
+  await expect(contractorPhone.getText('of €1,242.00')).toBeVisible();
 });
 
 test('a partial payment is recorded and reversed', async ({ openApp }) => {

@@ -53,8 +53,8 @@ export const contracts: typeof english = {
       approved:
         'Tu cliente lo ha aprobado y no tiene una domiciliación activa. Registra el pago cuando llegue su transferencia.',
       collecting:
-        'El adeudo está en el banco. Aparecerá en Dinero cuando se confirme.',
-      paid: 'Pagado por completo y contado como ingreso en Dinero.',
+        'El adeudo está en el banco. Aparecerá en Caja cuando se confirme.',
+      paid: 'Pagado por completo y contado como ingreso en Caja.',
       disputed:
         'No se cobra nada durante una disputa. Resuélvela con tu cliente y vuelve a solicitarlo.',
       failed:
@@ -148,7 +148,7 @@ export const contracts: typeof english = {
     add: 'Añadir hito',
     remove: 'Quitar el hito {{number}}',
     moveUp: 'Subir el hito {{number}}',
-    balanced: 'Los hitos coinciden con el total del presupuesto.',
+    balanced: 'Los hitos coinciden con el total.',
     short: 'A los hitos les faltan {{amount}} para llegar al total.',
     over: 'Los hitos superan el total en {{amount}}.',
     applyDeposit: 'Aplicar los {{amount}} ya cobrados',
