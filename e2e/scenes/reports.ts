@@ -114,6 +114,9 @@ export const reportsScenes: Scene[] = [
     async open(phone) {
       await stallUploads(phone);
       await publishReport(phone, REPORT_TEXT, 4);
+      await phone
+        .getText(phone.t('media.upload.progress', { number: 1, count: 4 }))
+        .waitFor();
     },
   },
   {

@@ -9,16 +9,8 @@ import {
   useProjects,
 } from '@/features/projects';
 import { FormScreen, FormTextField } from '@/shared/forms';
-import { useIsOnline } from '@/shared/infrastructure/query';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
-import {
-  Header,
-  Notice,
-  PickerField,
-  QueryView,
-  Screen,
-  showToast,
-} from '@/shared/ui';
+import { Header, Notice, PickerField, QueryView, Screen } from '@/shared/ui';
 import { ProgressField } from '../components/ProgressField';
 import { MAX_MEDIA_COUNT, useReportForm } from '../hooks/useReportForm';
 
@@ -27,7 +19,6 @@ type Props = ScreenProps<'ReportComposer'>;
 function ReportForm({ route, projects }: Props & { projects: Project[] }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isOnline = useIsOnline();
   const canChooseProject = !route.params.projectId;
   const [isPickingProject, setIsPickingProject] = useState(false);
   const { controller, selectProject } = useReportForm({
@@ -39,7 +30,6 @@ function ReportForm({ route, projects }: Props & { projects: Project[] }) {
       } else {
         navigation.goBack();
       }
-      showToast(t(isOnline ? 'reports.publishing' : 'reports.savedOffline'));
     },
   });
   const { form } = controller;

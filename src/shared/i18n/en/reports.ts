@@ -3,8 +3,6 @@ export const reports = {
   edit: 'Edit report',
   progress: '{{percent}} complete',
   actions: 'Actions for the report of {{date}}',
-  publishing: 'Publishing your report',
-  savedOffline: 'Saved. It will be published when you are back online.',
   empty: {
     title: 'No reports yet',
     contractor:

@@ -5,8 +5,6 @@ export const reports: typeof english = {
   edit: 'Editar parte',
   progress: 'Avance: {{percent}}',
   actions: 'Acciones del parte del {{date}}',
-  publishing: 'Publicando tu parte',
-  savedOffline: 'Guardado. Se publicará cuando vuelvas a tener conexión.',
   empty: {
     title: 'Aún no hay partes',
     contractor:
