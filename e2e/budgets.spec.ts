@@ -84,7 +84,9 @@ test('acceptance check 5: approval starts the project and notifies the contracto
   await expect(
     contractorPhone.getText(/^Elena Soler · In progress/),
   ).toBeVisible();
-  await expect(contractorPhone.getText('Budget v1 approved')).toBeVisible();
+  const { items } =
+    await contractor.get<Schemas['NotificationPage']>('/notifications');
+  expect(items[0]?.title).toBe('Budget v1 approved');
 });
 
 test('a rejected budget is copied, repriced and sent again', async ({
@@ -159,4 +161,42 @@ test('a draft edited on two phones keeps both copies', async ({ openApp }) => {
   await expect
     .poll(() => listTotals(contractor, project.id))
     .toEqual(['2420.00', '3630.00']);
+});
+
+test("a product's page adds it to an existing draft", async ({ openApp }) => {
+  const { contractor, project } = await createSharedProject();
+  await createDraft(contractor, project.id);
+  const phone = await openApp(contractor);
+  await phone.openTab('Catalogue');
+  await phone.tapText('Porcelain tile 60×60, sand matt');
+
+  await phone.tapButton('Add to budget');
+  await phone.tapText(project.name);
+  await phone.fillField('Quantity', '2,5');
+  await phone.tapButton('Add to budget');
+
+  await expect(phone.getText('2.50 m² × €40.00')).toBeVisible();
+  await expect
+    .poll(() => listTotals(contractor, project.id))
+    .toEqual(['1331.00']);
+});
+
+test('an approval on paper is recorded and leads to the contract', async ({
+  openApp,
+}) => {
+  const { contractor, project } = await createSharedProject();
+  await createSentBudget(contractor, project.id);
+  const phone = await openApp(contractor);
+  await openBudget(phone);
+
+  await phone.tapButton('Record approval');
+  await phone.tapButton('Mark as approved');
+  await expect(
+    phone.getText(/^Approved on paper, as recorded by the contractor/),
+  ).toBeVisible();
+  await phone.tapButton('Set up the contract');
+
+  await expect(
+    phone.page.getByRole('tab', { name: 'Contract', selected: true }),
+  ).toBeVisible();
 });

@@ -93,10 +93,10 @@ CHAPTERS_BY_JOB_TYPE: dict[str, Chapters] = {
         ],
         "Masonry": [
             Material("Plasterboard 13 mm", "2.2"),
-            Work("Stud partition with insulation", M2, "38", "0.6"),
+            Work("Stud partition with insulation", M2, "38.60", "0.6"),
             Work("False ceiling", M2, "29", "0.8"),
             Work("Levelling screed", M2, "16", "1"),
-            Work("Skim plaster walls", M2, "9", "2.6"),
+            Work("Skim plaster walls", M2, "8.90", "2.6"),
         ],
         "Installations": [
             Work("Socket or light point", PIECE, "52", "0.8"),

@@ -6,7 +6,12 @@ import {
   formatRelativeDay,
   formatUnit,
 } from '@/shared/i18n/format';
+import {
+  calculateMaterialsSharePct,
+  MAX_MATERIALS_SHARE_PCT,
+} from './domain/totals';
 import type {
+  BudgetLine,
   BudgetSummary,
   PortalBudgetSummary,
   PublicLine,
@@ -27,7 +32,7 @@ export function joinCaption(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** `8.80 m² × €40.00`, with the line's discount if it has one. */
+/** `8.80 m² × €40.00`, or `2 × €180.00` for pieces, with the line's discount if it has one. */
 export function describeLinePrice({
   qty,
   unit,
@@ -35,8 +40,9 @@ export function describeLinePrice({
   discountPct,
 }: PublicLine) {
   const quantity = formatDecimal(qty, Number.isInteger(Number(qty)) ? 0 : 2);
+  const measure = unit === 'ud' ? quantity : `${quantity} ${formatUnit(unit)}`;
   return joinCaption([
-    `${quantity} ${formatUnit(unit)} × ${formatMoney(unitPrice)}`,
+    `${measure} × ${formatMoney(unitPrice)}`,
     Number(discountPct) > 0 && `−${formatPercent(discountPct)}`,
   ]);
 }
@@ -61,4 +67,22 @@ export function describeLastEvent(budget: AnyBudget): string {
 
 export function describeLineCount(count: number): string {
   return i18n.t('budgets.lineCount', { count });
+}
+
+/** Compares the materials' share with the limit of the reduced VAT rate, where that rate is used. */
+export function getMaterialsNotice(lines: BudgetLine[]) {
+  const sharePct = calculateMaterialsSharePct(lines);
+  if (sharePct === null) {
+    return null;
+  }
+  const values = { share: formatPercent(sharePct, 1) };
+  return sharePct > MAX_MATERIALS_SHARE_PCT
+    ? {
+        tone: 'warning' as const,
+        message: i18n.t('budgets.vat.overLimit', values),
+      }
+    : {
+        tone: 'neutral' as const,
+        message: i18n.t('budgets.vat.withinLimit', values),
+      };
 }

@@ -9,12 +9,7 @@ import { i18n } from '@/shared/i18n';
 import { formatFullDate, formatMoney, formatTime } from '@/shared/i18n/format';
 import { usePendingWrite } from '@/shared/infrastructure/queue';
 import { Notice, PendingPill, Pill, Row, Text } from '@/shared/ui';
-import {
-  type AnyBudget,
-  describeLastEvent,
-  getBudgetName,
-  joinCaption,
-} from '../labels';
+import { type AnyBudget, describeLastEvent, getBudgetName } from '../labels';
 
 const STATE_STYLES = {
   draft: { tone: 'neutral', icon: FilePen },
@@ -43,7 +38,7 @@ export function BudgetRow({
     <Row
       {...STATE_STYLES[budget.state]}
       title={getBudgetName(budget)}
-      caption={joinCaption([budget.title, describeLastEvent(budget)])}
+      caption={`${budget.title}\n${describeLastEvent(budget)}`.trim()}
       trailing={
         <>
           <Text variant="label" isTabular>

@@ -13,6 +13,7 @@ import {
   Button,
   ConnectionHint,
   EmptyState,
+  Notice,
   Screen,
   type SheetAction,
   Text,
@@ -22,8 +23,8 @@ import type { Budget } from '../domain/types';
 import { useBudgets } from '../hooks/useBudgets';
 import { useCopyAction } from '../hooks/useCopyAction';
 import { useDraftEditor } from '../hooks/useDraftEditor';
+import { useDraftNotices } from '../hooks/useDraftNotices';
 import { BudgetHeader } from './BudgetHeader';
-import { DraftNotices } from './DraftNotices';
 import { EditorSheets } from './EditorSheets';
 import { LineList } from './LineList';
 import { ContractorLineRow } from './LineRow';
@@ -71,6 +72,7 @@ export function DraftEditor({ budget, onSent, onRefresh }: Props) {
   const { t } = useTranslation();
   const editor = useDraftEditor(budget);
   const { isReordering, rowActions, setSheet } = editor;
+  const notices = useDraftNotices(budget, setSheet);
   const { lines } = budget;
   const hasLines = lines.length > 0;
 
@@ -100,7 +102,7 @@ export function DraftEditor({ budget, onSent, onRefresh }: Props) {
   return (
     <Screen header={<BudgetHeader budget={budget} editActions={editActions} />}>
       {!isReordering && (
-        <View className="flex-row gap-2 px-5">
+        <View className="flex-row gap-2 px-5 pb-2">
           <Button
             isCompact
             variant="secondary"
@@ -131,7 +133,10 @@ export function DraftEditor({ budget, onSent, onRefresh }: Props) {
             onMove={isReordering ? rowActions.moveLine : undefined}
           />
         )}
-        header={<DraftNotices budget={budget} onOpenSheet={setSheet} />}
+        header={
+          notices.length > 0 &&
+          notices.map(notice => <Notice key={notice.message} {...notice} />)
+        }
         footer={
           hasLines &&
           !isReordering && <Button variant="link" {...estimateButton} />

@@ -104,7 +104,7 @@ export function LineChapterField({
   const commonNames = COMMON_CHAPTERS.map(key =>
     t(`budgets.commonChapters.${key}`),
   );
-  // The line's own chapter comes first, so that it shows without scrolling.
+  // The line's own chapter leads the presets, so that it shows without scrolling.
   const initialName = form.formState.defaultValues?.chapter ?? '';
   const names = [
     ...new Set([initialName, ...chapterNames, ...commonNames, '']),
@@ -117,6 +117,7 @@ export function LineChapterField({
         label: value || t('budgets.line.noChapter'),
       }))}
       customLabel={t('budgets.line.newChapter')}
+      isCustomFirst
       value={chapter}
       onChange={value => form.setValue('chapter', value, { shouldDirty: true })}
     >

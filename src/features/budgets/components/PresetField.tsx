@@ -10,17 +10,20 @@ type Props = {
   label: string;
   presets: Option<string>[];
   customLabel: string;
+  /** For presets that scroll past the screen's edge. */
+  isCustomFirst?: boolean;
   value: string;
   onChange: (value: string) => void;
   /** The text field for a value that is not a preset. */
   children: ReactNode;
 };
 
-/** Chips of the usual values, and a last one that reveals a text field. */
+/** Chips of the usual values, and one that reveals a text field. */
 export function PresetField({
   label,
   presets,
   customLabel,
+  isCustomFirst,
   value,
   onChange,
   children,
@@ -28,12 +31,17 @@ export function PresetField({
   const [isCustom, setIsCustom] = useState(
     !presets.some(preset => preset.value === value),
   );
+  const customOption = { value: CUSTOM_VALUE, label: customLabel };
   return (
     <Field label={label}>
       <ChipGroup
         isScrollable
         label={label}
-        options={[...presets, { value: CUSTOM_VALUE, label: customLabel }]}
+        options={
+          isCustomFirst
+            ? [customOption, ...presets]
+            : [...presets, customOption]
+        }
         value={isCustom ? CUSTOM_VALUE : value}
         onChange={choice => {
           setIsCustom(choice === CUSTOM_VALUE);

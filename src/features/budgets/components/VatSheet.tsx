@@ -7,13 +7,14 @@ import {
   percentageSchema,
   useZodForm,
 } from '@/shared/forms';
+import { Notice } from '@/shared/ui';
 import { setVatRate } from '../domain/lineEdits';
 import { toShortInput } from '../domain/lineForm';
 import { getDefaultVatPct } from '../domain/newLines';
-import { calculateMaterialsSharePct, calculateTotals } from '../domain/totals';
+import { calculateTotals } from '../domain/totals';
+import { getMaterialsNotice } from '../labels';
 import { AmountSummary } from './AmountSummary';
 import type { DraftSheetProps } from './draftSheetProps';
-import { MaterialsNotice } from './MaterialsNotice';
 import { VatField } from './PresetField';
 
 const vatSchema = z.object({ vatPct: percentageSchema });
@@ -36,7 +37,7 @@ export function VatSheet({ budget, writer, onClose }: DraftSheetProps) {
   const { data: vatPct } = percentageSchema.safeParse(text);
   const changedLines =
     vatPct === undefined ? null : setVatRate(budget.lines, vatPct);
-  const sharePct = changedLines && calculateMaterialsSharePct(changedLines);
+  const materialsNotice = changedLines && getMaterialsNotice(changedLines);
 
   return (
     <FormSheet
@@ -53,7 +54,7 @@ export function VatSheet({ budget, writer, onClose }: DraftSheetProps) {
           suffix="%"
         />
       </VatField>
-      {sharePct !== null && <MaterialsNotice sharePct={sharePct} />}
+      {materialsNotice && <Notice {...materialsNotice} />}
       <AmountSummary
         label={t('budgets.totals.newTotal')}
         amount={changedLines && calculateTotals(changedLines).total}

@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPage } from '@/testing';
 import * as labels from '../labels';
-import { buildBudget, buildLine, buildProductLine } from './factories';
+import {
+  BUDGET_ID,
+  buildBudget,
+  buildLine,
+  buildProductLine,
+} from './factories';
 import {
   chooseMenuAction,
   pressButton,
@@ -126,6 +131,20 @@ test('a moved catalogue price can be adopted', async () => {
   await pressButton('Update prices');
 
   await waitForTotal('€58.08');
+});
+
+test('deleting a draft asks first', async () => {
+  const deleteRoute = `DELETE /budgets/${BUDGET_ID}`;
+  const { listBodies } = await renderBudget(buildBudget([]), {
+    [deleteRoute]: () => undefined,
+  });
+
+  await chooseMenuAction('Delete draft');
+  await screen.findByText('Delete this draft?');
+  expect(listBodies(deleteRoute)).toHaveLength(0);
+  await pressButton('Delete');
+
+  await waitFor(() => expect(listBodies(deleteRoute)).toHaveLength(1));
 });
 
 test('a change order can deduct a line', async () => {

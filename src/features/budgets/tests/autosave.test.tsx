@@ -16,8 +16,10 @@ const DRAFT = buildBudget([buildLine()]);
 async function setQuantity(qty: string) {
   await pressButton(/^Tiling/);
   await saveLine({ Quantity: qty });
-  await screen.findByText(`${qty} unit × €100.00`);
-  await waitFor(() => expect(screen.queryByLabelText('Quantity')).not.toBeOnTheScreen());
+  await screen.findByText(`${qty} × €100.00`);
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Quantity')).not.toBeOnTheScreen(),
+  );
 }
 
 test('edits made offline reach the server as one save', async () => {
