@@ -76,8 +76,13 @@ export async function renderBudget(budget: Budget, routes: StubRoutes = {}) {
   return { ...rendered, listBodies };
 }
 
+/** A closed sheet stays in the test renderer's tree, so the last match is the one in front. */
+function getLast<Element>(elements: Element[]): Element {
+  return elements.at(-1) as Element;
+}
+
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEvent.press(getLast(await screen.findAllByRole('button', { name })));
 }
 
 export async function chooseMenuAction(name: string) {
@@ -87,7 +92,7 @@ export async function chooseMenuAction(name: string) {
 
 export async function saveLine(fields: Record<string, string>) {
   for (const [label, text] of Object.entries(fields)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    fireEvent.changeText(getLast(await screen.findAllByLabelText(label)), text);
   }
   await pressButton('Save line');
 }
