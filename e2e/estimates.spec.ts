@@ -184,7 +184,7 @@ test('marking an order as purchased records one expense at the price paid', asyn
   await phone.fillField('Amount paid, with VAT', '242');
   await phone.tapButton('Record expense');
 
-  await expect(phone.getText('All purchased')).toBeVisible();
+  await expect(phone.getText('1 of 4 products purchased')).toBeVisible();
   expect(
     await contractor.get(`/projects/${project.id}/money-entries`),
   ).toMatchObject({

@@ -71,6 +71,20 @@ test('an empty list says where its products come from', async () => {
   expect(await screen.findByText('Nothing to buy yet')).toBeOnTheScreen();
 });
 
+test('an order that is fully purchased goes last', async () => {
+  const completeOrder = {
+    ...ORDER,
+    supplierId: 'mirta',
+    supplierName: 'Azulejos Mirta',
+    items: [PURCHASED_TRIM],
+  };
+  await renderList([completeOrder, ORDER]);
+
+  const [firstSupplier] = await screen.findAllByText(/Mirta|Alcor/);
+
+  expect(firstSupplier).toHaveTextContent('Cerámica Alcor');
+});
+
 test('the shared order lists what is left to buy, and no price', async () => {
   const { services } = await renderList();
 

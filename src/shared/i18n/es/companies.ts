@@ -11,7 +11,8 @@ export const companies: typeof english = {
   logo: 'Logotipo',
   name: 'Nombre de la empresa',
   defaultVat: 'IVA por defecto',
-  defaultVatHint: 'Las líneas nuevas de un presupuesto empiezan con este tipo.',
+  defaultVatHint:
+    'Las partidas nuevas de un presupuesto empiezan con este tipo.',
   timeZone: 'Zona horaria',
   timeZoneHint: 'Decide cuándo empieza cada día y cada mes.',
   timeZones: { mainland: 'Península y Baleares', canaries: 'Canarias' },
