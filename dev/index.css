@@ -77,3 +77,8 @@ button.notification-banner {
   color: light-dark(#2563eb, #60a5fa);
   font-size: 15px;
 }
+
+/* A multiline field starts at one line and grows, as on a phone. */
+#root textarea {
+  field-sizing: content;
+}

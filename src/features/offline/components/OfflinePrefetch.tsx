@@ -5,6 +5,7 @@ import { prefetchClients } from '@/features/clients';
 import { prefetchCompany } from '@/features/companies';
 import { prefetchContract } from '@/features/contracts';
 import { prefetchEstimates } from '@/features/estimates';
+import { prefetchMessages } from '@/features/messages';
 import { prefetchMoneyEntries } from '@/features/moneyEntries';
 import { usePortalProjects } from '@/features/portal';
 import { isProjectOpen, type Project, useProjects } from '@/features/projects';
@@ -36,6 +37,7 @@ function prefetchProject(
   return Promise.all([
     prefetchBudgets(queryClient, projectId, role),
     prefetchContract(queryClient, projectId),
+    prefetchMessages(queryClient, projectId),
     prefetchReports(queryClient, projectId),
     role === 'contractor' && prefetchMoneyEntries(queryClient, projectId),
   ]);
