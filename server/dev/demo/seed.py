@@ -10,6 +10,7 @@ from dev.demo.firm import seed_firm
 from dev.demo.messages import seed_messages
 from dev.demo.money_entries import seed_money_entries
 from dev.demo.notifications import seed_notifications
+from dev.demo.purchases import seed_purchases
 from dev.demo.reports import seed_reports
 from dev.demo.training import seed_training
 from plomada.core.database import db
@@ -22,6 +23,7 @@ FEATURE_SEEDERS = [
     seed_budgets,
     seed_contracts,
     seed_money_entries,
+    seed_purchases,
     seed_reports,
     seed_messages,
     seed_notifications,

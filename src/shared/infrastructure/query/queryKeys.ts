@@ -51,7 +51,7 @@ const dependentTopics: Partial<Record<Topic, Topic[]>> = {
   moneyEntries: ['projects', 'dashboard', 'purchases', 'contracts'],
   projects: [...PROJECT_SUMMARIES, 'clients', 'contracts', 'members'],
   purchases: ['projects', 'dashboard', 'moneyEntries'],
-  reports: ['projects', 'portalProjects'],
+  reports: ['projects', 'portalProjects', 'notifications'],
   suppliers: ['products'],
 };
 
