@@ -42,16 +42,16 @@ function PriceCard({ product }: { product: Product }) {
   const { t } = useTranslation();
   const saving = subtractMoney(product.listPrice, product.discountedPrice);
   return (
-    <Card className="flex-row flex-wrap items-center justify-between">
-      <ProductPrice product={product} variant="hero" />
-      <View className="items-end gap-1">
-        <DiscountPill product={product} />
+    <Card className="flex-row items-center">
+      <View className="flex-1">
+        <ProductPrice product={product} variant="hero" />
         <Text variant="caption">
           {hasDiscount(product)
             ? t('catalogue.detail.saving', { saving: formatMoney(saving) })
             : t('catalogue.detail.excludingVat')}
         </Text>
       </View>
+      <DiscountPill product={product} />
     </Card>
   );
 }

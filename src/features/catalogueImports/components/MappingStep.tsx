@@ -1,7 +1,15 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChoiceField, SubmitButton } from '@/shared/forms';
-import { BottomBar, Notice, ScrollContent, SectionTitle } from '@/shared/ui';
+import { useStackNavigation } from '@/shared/navigation';
+import {
+  BottomBar,
+  Notice,
+  ScrollContent,
+  SectionTitle,
+  useConfirmDiscard,
+} from '@/shared/ui';
 import type { CatalogueImport, ImportInspection } from '../api';
 import { type MappingForm, useMappingForm } from '../hooks/useMappingForm';
 import { ColumnMapping } from './ColumnMapping';
@@ -52,6 +60,8 @@ type Props = { job: CatalogueImport; inspection: ImportInspection };
 
 export function MappingStep({ job, inspection }: Props) {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const confirmDiscard = useConfirmDiscard();
   const controller = useMappingForm(job, inspection);
   const { form } = controller;
   const { field } = useController({
@@ -62,6 +72,12 @@ export function MappingStep({ job, inspection }: Props) {
     control: form.control,
   }).errors;
   const hasFieldErrors = !root && Object.keys(fieldErrors).length > 0;
+
+  usePreventRemove(controller.isDirty, async ({ data }) => {
+    if (await confirmDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
 
   return (
     <>
