@@ -12,6 +12,7 @@ from tests.account.factories import run_task_later
 from tests.budgets.factories import create_budget
 from tests.contracts.factories import create_contract
 from tests.media.factories import create_photo, list_stored_files, request_storage
+from tests.messages.factories import create_message
 from tests.support.factories import create_project
 
 
@@ -40,6 +41,14 @@ def test_export_holds_the_photos(contractor):
     photo = create_photo(contractor.user, MediaPurpose.RECEIPT)
 
     assert download_files(contractor)[f"media/{photo.id}.jpg"] == read_media(photo)
+
+
+def test_export_holds_the_messages(project, member):
+    create_message(project, member.user, "¿Cuándo empezáis?")
+
+    [message] = json.loads(download_files(member)["messages.json"])
+
+    assert message["text"] == "¿Cuándo empezáis?"
 
 
 def test_export_holds_no_password_hash(operator):

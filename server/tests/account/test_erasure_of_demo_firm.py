@@ -9,6 +9,7 @@ from plomada.auth.models import Role, User
 from plomada.budgets.models import Budget, BudgetState
 from plomada.contracts.models import Contract
 from plomada.core.database import db
+from plomada.messages.models import Message
 from plomada.money_entries.models import MoneyEntry
 from plomada.projects.access import select_visible_project_ids, select_visible_projects
 from tests.account.factories import delete_account, find_in_database
@@ -62,6 +63,7 @@ def test_erased_contractor_remains_only_in_the_retained_contracts(parties, anony
         *(company.id, company.name, company.tax_id, company.address, company.phone, company.iban),
         *(value for project in projects for value in (project.id, project.name, project.address)),
         *{project.client.phone for project in projects},
+        *db.session.scalars(select(Message.text)),
     ]
     assert any(str(user_id) in str(path) for path in list_stored_files(settings))
 
@@ -78,6 +80,7 @@ def test_erased_client_remains_only_in_the_retained_contracts(parties, anonymous
     user, record = client.user, db.session.scalar(select_visible_projects(client.user)).client
     user_id, name, email = user.id, user.name, user.email
     personal_data = [user_id, name, email, user.password_hash, record.phone, record.email]
+    personal_data += db.session.scalars(select(Message.text).filter_by(sender_id=user_id))
     entry_count = db.session.scalar(select(func.count(MoneyEntry.id)))
 
     delete_account(client, PASSWORD)
