@@ -17,7 +17,7 @@ test('a mistyped address is changed and confirmed', async ({ openApp }) => {
   const email = createEmail();
   await openMoreLink(phone, 'settings');
 
-  await phone.tapText('E-mail address');
+  await phone.tapText('Unconfirmed e-mail address');
   await phone.fillField('New e-mail address', email);
   await phone.fillField('Current password', PASSWORD);
   await phone.tapButton('Change address');
@@ -25,7 +25,7 @@ test('a mistyped address is changed and confirmed', async ({ openApp }) => {
   await phone.tapButton('Confirm address');
 
   await expect(phone.getText(email)).toBeVisible();
-  await expect(phone.getText('Unconfirmed')).toHaveCount(0);
+  await expect(phone.getText(/^Unconfirmed/)).toHaveCount(0);
 });
 
 test('changing the password signs out the other phone only', async ({

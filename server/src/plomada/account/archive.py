@@ -22,8 +22,9 @@ from plomada.contracts.snapshots import build_contract_snapshot
 from plomada.core.database import Base, db
 from plomada.estimates.models import Estimate, EstimateLine
 from plomada.media.models import Media
+from plomada.messages.models import Message, ReadMark
 from plomada.money_entries.models import MoneyEntry
-from plomada.notifications.models import Notification
+from plomada.notifications.models import Notification, NotificationPreference
 from plomada.projects.access import select_visible_project_ids
 from plomada.projects.models import Project
 from plomada.purchases.models import PurchasedProduct
@@ -50,7 +51,10 @@ def _read_project_sections(user: User) -> Iterator[Section]:
     yield _read_table(Project, Project.id.in_(project_ids))
     yield _read_table(Report, Report.project_id.in_(project_ids))
     yield _read_table(ReportMedia, ReportMedia.report_id.in_(_select_report_ids(user)))
+    yield _read_table(Message, Message.project_id.in_(project_ids))
+    yield _read_table(ReadMark, ReadMark.user_id == user.id)
     yield _read_table(Notification, Notification.user_id == user.id)
+    yield _read_table(NotificationPreference, NotificationPreference.user_id == user.id)
 
     contracts = db.session.scalars(select(Contract).where(Contract.project_id.in_(project_ids)))
     yield "contracts", [build_contract_snapshot(contract) for contract in contracts]

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@/shared/domain/phone';
 import { useCurrentUser } from '@/shared/infrastructure/session';
 import { useStackNavigation } from '@/shared/navigation';
-import { Avatar, Notice, Pill, Row, RowGroup, SectionTitle } from '@/shared/ui';
+import { Avatar, Notice, Row, RowGroup, SectionTitle } from '@/shared/ui';
 import { EmailConfirmationSheet } from './EmailConfirmationSheet';
 import { EmailSheet } from './EmailSheet';
 import { PasswordSheet } from './PasswordSheet';
@@ -57,16 +57,13 @@ export function AccountSection() {
         )}
         <Row
           icon={Mail}
-          title={t('account.email.title')}
+          tone={user.isEmailConfirmed ? 'info' : 'warning'}
+          title={t(
+            user.isEmailConfirmed
+              ? 'account.email.title'
+              : 'account.confirmation.unconfirmed',
+          )}
           caption={user.email}
-          trailing={
-            user.isEmailConfirmed ? undefined : (
-              <Pill
-                tone="warning"
-                label={t('account.confirmation.unconfirmed')}
-              />
-            )
-          }
           onPress={() => setOpenSheet('email')}
         />
         <Row

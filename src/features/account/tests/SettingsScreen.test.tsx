@@ -88,7 +88,7 @@ test('the right code removes the unconfirmed mark', async () => {
   await pressButton('Confirm address');
 
   await screen.findByText('E-mail address confirmed');
-  expect(screen.queryByText('Unconfirmed')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^Unconfirmed/)).not.toBeOnTheScreen();
 });
 
 test('changing the password stores the new token', async () => {

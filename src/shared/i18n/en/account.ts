@@ -33,7 +33,7 @@ export const account = {
   },
   confirmation: {
     notice: 'Confirm your e-mail address to get budget and payment e-mails.',
-    unconfirmed: 'Unconfirmed',
+    unconfirmed: 'Unconfirmed e-mail address',
     title: 'Confirm your e-mail address',
     sentTo: 'We sent a 6-digit code to {{email}}',
     wrongAddress: 'Wrong address?',

@@ -36,7 +36,7 @@ export const account: typeof english = {
   confirmation: {
     notice:
       'Confirma tu correo para recibir los avisos de presupuestos y pagos.',
-    unconfirmed: 'Sin confirmar',
+    unconfirmed: 'Correo sin confirmar',
     title: 'Confirma tu correo',
     sentTo: 'Hemos enviado un código de 6 cifras a {{email}}',
     wrongAddress: '¿No es tu correo?',
