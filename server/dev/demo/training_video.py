@@ -34,7 +34,7 @@ def render_tile_setting_video() -> io.BytesIO:
     content = io.BytesIO()
     with av.open(content, "w", format="mp4") as container:
         stream = container.add_stream("libx264", FRAME_RATE, {"preset": "veryfast"})
-        stream.width, stream.height = FRAME_SIZE
+        stream.cctx.width, stream.cctx.height = FRAME_SIZE
         for frame_index in range(len(STEP_LABELS) * FRAMES_PER_STEP):
             image = _render_frame(background.image, frame_index)
             container.mux(stream.encode(av.VideoFrame.from_image(image)))
