@@ -2,6 +2,7 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MilestoneHistory, MilestonePill } from '@/features/contracts';
 import { formatFullDate, formatMoney } from '@/shared/i18n/format';
 import type { Schemas } from '@/shared/infrastructure/api';
 import { Pill, Row, RowGroup, Sheet } from '@/shared/ui';
@@ -23,7 +24,7 @@ export function RetainedMilestoneRow({
         tone={state === 'paid' ? 'success' : 'info'}
         title={title}
         caption={formatMoney(amount)}
-        trailing={<Pill label={t(`contracts.states.${state}`)} />}
+        trailing={<MilestonePill state={state} />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -50,6 +51,7 @@ export function RetainedMilestoneRow({
               ))}
             </RowGroup>
           )}
+          <MilestoneHistory milestone={milestone} />
         </Sheet>
       )}
     </>
