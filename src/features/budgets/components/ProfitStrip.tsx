@@ -23,7 +23,7 @@ export function ProfitStrip({ lines }: { lines: BudgetLine[] }) {
   const { fill, color } = TONES[getProfitTone(profit)];
   return (
     <View accessible className={clsx('gap-0.5 rounded-xl px-3 py-2', fill)}>
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <Icon icon={EyeOff} color={color} size={16} />
         <Text variant="caption" color={color} className="grow">
           {t('budgets.profit.private')}

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { PARAGRAPH_MAX_LENGTH } from '@/shared/domain/lines';
 import {
   createRequiredTextSchema,
   FormSheet,
@@ -9,7 +10,6 @@ import {
 } from '@/shared/forms';
 import { showToast } from '@/shared/ui';
 import { rejectBudget } from '../api';
-import { PARAGRAPH_MAX_LENGTH } from '../domain/lineForm';
 import type { PortalBudget } from '../domain/types';
 import { getBudgetName } from '../labels';
 

@@ -61,6 +61,7 @@ function ConfirmSendSheet({ budget, onSent, onClose }: Props) {
       />
       <Field label={t('budgets.send.validity')}>
         <ChipGroup
+          isScrollable
           label={t('budgets.send.validity')}
           options={VALIDITY_DAY_COUNTS.map(value => ({
             value,

@@ -4,8 +4,6 @@ import { applyDiscount, roundMoney } from '@/shared/domain/arithmetic';
 import { groupByChapter } from '@/shared/domain/chapters';
 import type { BudgetLine } from './types';
 
-export const MAX_LINE_COUNT = 1000;
-
 export type LineEdit = (lines: BudgetLine[]) => BudgetLine[];
 export type MoveOffset = -1 | 1;
 

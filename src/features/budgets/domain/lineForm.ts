@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { PARAGRAPH_MAX_LENGTH } from '@/shared/domain/lines';
 import {
   allowEmpty,
   createRequiredTextSchema,
@@ -10,8 +11,6 @@ import {
 import { unitSchema } from '@/shared/forms/FormUnitField';
 import { formatDecimalInput } from '@/shared/i18n/format';
 import type { BudgetLine } from './types';
-
-export const PARAGRAPH_MAX_LENGTH = 1000;
 
 /** A deduction is a choice, because the decimal keypad of iOS has no minus key. */
 const amountFields = {

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { Product } from '@/features/catalogue';
+import { getProductLineFields } from '@/shared/domain/lines';
 import { listVatRates } from './totals';
 import type { BudgetLine } from './types';
 
@@ -45,19 +46,7 @@ export function createProductLine(
   qty: string,
   defaults: LineDefaults,
 ): BudgetLine {
-  const { discountedPrice, listPrice, discountPct } = product;
-  return {
-    ...createFreeLine(defaults),
-    productId: product.id,
-    product: { imageUrl: product.imageUrls[0] ?? null, listPrice, discountPct },
-    supplierName: product.supplier.name,
-    cataloguePrice: discountedPrice,
-    description: product.name,
-    unit: product.unit,
-    qty,
-    unitPrice: discountedPrice,
-    unitCost: discountedPrice,
-  };
+  return { ...createFreeLine(defaults), ...getProductLineFields(product), qty };
 }
 
 export function copyLine(line: BudgetLine): BudgetLine {

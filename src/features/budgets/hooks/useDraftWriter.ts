@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { MAX_LINE_COUNT } from '@/shared/domain/lines';
 import { i18n } from '@/shared/i18n';
 import { formatDecimal } from '@/shared/i18n/format';
 import { ApiError, getErrorMessage } from '@/shared/infrastructure/api';
@@ -8,7 +9,7 @@ import { useRecordWriter, useWriteQueue } from '@/shared/infrastructure/queue';
 import { showToast } from '@/shared/ui';
 import { draftResource } from '../api';
 import { type DraftContent, reviseDraft } from '../domain/drafts';
-import { type LineEdit, MAX_LINE_COUNT } from '../domain/lineEdits';
+import type { LineEdit } from '../domain/lineEdits';
 import type { Budget } from '../domain/types';
 
 type DraftEdit = (draft: Budget) => Partial<DraftContent>;

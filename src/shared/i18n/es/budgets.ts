@@ -72,7 +72,7 @@ export const budgets: typeof english = {
     purchaseListCaption: 'Materiales aceptados, por proveedor',
   },
   editor: {
-    addProduct: 'Añadir del catálogo',
+    addProduct: 'Añadir producto',
     addFreeLine: 'Partida libre',
     startFromEstimate: 'Partir de una plantilla',
     send: 'Enviar al cliente',
