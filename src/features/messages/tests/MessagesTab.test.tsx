@@ -73,6 +73,9 @@ function sendText(text: string) {
 const receiveEvent = (event: string, payload?: unknown) =>
   act(async () => fakeSocket.receiveEvent(event, payload));
 
+// FlatList renders in timed batches, which only fake timers keep inside `act`.
+jest.useFakeTimers();
+
 beforeEach(() => {
   storedMessages = [buildMessage(1)];
   fakeSocket.emitWithAck.mockReset().mockImplementation(storeMessage);
