@@ -23,7 +23,7 @@ class ProjectEvent(ResponseSchema):
 
 
 def get_socket_server() -> Server:
-    return socketio.server  # type: ignore[attr-defined]
+    return cast(Server, socketio.server)  # type: ignore[attr-defined]
 
 
 def get_project_room(project_id: uuid.UUID) -> str:
