@@ -122,7 +122,7 @@ export const account: typeof english = {
     total: 'Total del contrato',
     paid: 'Pagado',
     unpaid: 'Sin pagar',
-    parties: 'Firmantes',
+    parties: 'Partes del contrato',
     milestones: 'Hitos y pagos',
     budgets: 'Presupuestos aprobados',
     budget: 'Presupuesto v{{version}}',
