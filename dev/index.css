@@ -82,3 +82,8 @@ button.notification-banner {
 #root textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

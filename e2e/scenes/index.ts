@@ -31,6 +31,11 @@ export const SCENES: Scene[] = [
 
 const SETTLE_DELAY_MS = 600;
 
+/** Sheets and images give no signal when they have finished appearing. */
+export function waitForLayout({ page }: Phone) {
+  return page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
 export async function openScene(
   { account, open, isLoading }: Scene,
   openApp: (account?: Account) => Promise<Phone>,
@@ -49,7 +54,6 @@ export async function openScene(
   if (!isLoading) {
     await phone.waitForData();
   }
-  // Sheets and images give no signal when they have finished appearing.
-  await phone.page.waitForTimeout(SETTLE_DELAY_MS);
+  await waitForLayout(phone);
   return phone;
 }
