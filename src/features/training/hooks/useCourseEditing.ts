@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/shared/infrastructure/api';
 import { useStackNavigation } from '@/shared/navigation';
 import { showToast, useConfirm } from '@/shared/ui';
-import type { Course, LessonSummary } from '../api';
+import { type Course, type LessonSummary, operatorCoursesQuery } from '../api';
 
 type Change = { send: () => Promise<unknown>; message: string };
 
@@ -12,6 +12,7 @@ export function useCourseEditing(course: Course) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
+  const queryClient = useQueryClient();
   const path = { course_id: course.id };
   const { mutate, isPending } = useMutation({
     mutationFn: ({ send }: Change) => send(),
@@ -72,6 +73,13 @@ export function useCourseEditing(course: Course) {
     }
   }
 
+  function leaveDeletedCourse() {
+    queryClient.setQueryData(operatorCoursesQuery.queryKey, courses =>
+      courses?.filter(({ id }) => id !== course.id),
+    );
+    navigation.goBack();
+  }
+
   async function deleteCourse() {
     if (
       await confirmDeletion(
@@ -83,7 +91,7 @@ export function useCourseEditing(course: Course) {
         send: () =>
           api
             .delete('/operator/courses/{course_id}', { path })
-            .then(navigation.goBack),
+            .then(leaveDeletedCourse),
         message: t('training.operator.courseDeleted'),
       });
     }
