@@ -7,7 +7,12 @@ import {
 } from './support/factories';
 import { addEntry, listEntries } from './support/money';
 import { openMoreLink } from './support/more';
-import { dropNextResponse, goOffline, refuseRequests } from './support/offline';
+import {
+  copyQueuedWrite,
+  dropNextResponse,
+  goOffline,
+  refuseRequests,
+} from './support/offline';
 import type { Phone } from './support/Phone';
 import { takePhotos } from './support/reports';
 import { expect, test } from './support/test';
@@ -218,4 +223,30 @@ test("a second user on the phone sees and sends nothing of the first's", async (
   await expect(phone.getText('Create your first project')).toBeVisible();
   await expect(phone.getText(/change/)).toHaveCount(0);
   expect(await fetchEntries()).toEqual([]);
+});
+
+test('200 queued writes drain without a refetch for each', async ({
+  openApp,
+}) => {
+  const { phone, fetchEntries } = await openMoneyTab(openApp);
+  await goOffline(phone);
+  await addEntry(phone, 'expense', '1');
+  await expect(phone.getText('Pending')).toBeVisible();
+  await copyQueuedWrite(phone, 199);
+  await phone.tapText('Offline · 200 changes will be sent later');
+  const fetchedUrls: string[] = [];
+  phone.page.on(
+    'request',
+    request => request.method() === 'GET' && fetchedUrls.push(request.url()),
+  );
+
+  await phone.setAirplaneMode(false);
+
+  await expect(phone.getText('Everything is sent')).toBeVisible({
+    timeout: 120_000,
+  });
+  expect(await fetchEntries()).toHaveLength(200);
+  expect(
+    fetchedUrls.filter(url => url.includes('/dashboard')).length,
+  ).toBeLessThan(5);
 });

@@ -37,7 +37,7 @@ export function createIncome(
 }
 
 export async function listEntries(contractor: Account, projectId: string) {
-  const path = `/projects/${projectId}/money-entries`;
+  const path = `/projects/${projectId}/money-entries?limit=200`;
   return (await contractor.get<Schemas['MoneyEntryPage']>(path)).items;
 }
 

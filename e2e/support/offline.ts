@@ -35,3 +35,23 @@ export async function refuseRequests(
   );
   return () => page.unroute(urlPattern);
 }
+
+/** Stores `count` copies of the only queued write, each for a new record, and restarts the app. */
+export async function copyQueuedWrite(phone: Phone, count: number) {
+  await phone.page.evaluate(copyCount => {
+    const [key = ''] = Object.keys(localStorage).filter(name =>
+      name.startsWith('app.queue/'),
+    );
+    const json = String(localStorage.getItem(key));
+    const recordId = JSON.parse(json).write.record.id;
+    for (let index = 1; index <= copyCount; index++) {
+      const entry = JSON.parse(json.replaceAll(recordId, crypto.randomUUID()));
+      entry.write.sequence += index;
+      localStorage.setItem(
+        key.replace(/\d+$/, entry.write.sequence),
+        JSON.stringify(entry),
+      );
+    }
+  }, count);
+  await phone.restart();
+}

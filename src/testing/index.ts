@@ -1,3 +1,4 @@
+export { buildProject } from './factories';
 export { fakeSocket } from './fakeSocket';
 export { createMemoryStore } from './memoryServices';
 export { buildUser, renderScreen } from './renderScreen';

@@ -33,11 +33,8 @@ export function buildUser(role: User['role']): User {
   };
 }
 
-/** Renders `element` with the app's real providers and hooks, over a stubbed server and device. */
-export async function renderScreen(
-  element: ReactElement,
-  options: RenderOptions = {},
-) {
+/** Stubs the server, and returns a device that holds the session of `audience`. */
+export async function prepareDevice(options: RenderOptions) {
   const { audience = 'contractor', isOnline = true } = options;
   const memory = createMemoryServices(isOnline);
   const services = { ...memory.services, ...options.services };
@@ -56,12 +53,27 @@ export async function renderScreen(
     ...(session && { 'POST /auth/refresh': session }),
     ...options.routes,
   });
-  /** Receives each navigation action that leaves the screen. */
-  const onNavigate = jest.fn();
   toastStore.setValue(null);
 
+  return {
+    services,
+    requests,
+    setIsOnline: (value: boolean) =>
+      act(async () => memory.onlineStore.setValue(value)),
+  };
+}
+
+/** Renders `element` with the app's real providers and hooks, over a stubbed server and device. */
+export async function renderScreen(
+  element: ReactElement,
+  options: RenderOptions = {},
+) {
+  const device = await prepareDevice(options);
+  /** Receives each navigation action that leaves the screen. */
+  const onNavigate = jest.fn();
+
   render(
-    <AppProviders services={services} apiUrl="http://api.test">
+    <AppProviders services={device.services} apiUrl="http://api.test">
       <NavigationContainer onUnhandledAction={onNavigate}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="ScreenUnderTest">
@@ -77,11 +89,5 @@ export async function renderScreen(
   );
   await screen.findByTestId('screen-under-test');
 
-  return {
-    services,
-    requests,
-    onNavigate,
-    setIsOnline: (value: boolean) =>
-      act(async () => memory.onlineStore.setValue(value)),
-  };
+  return { ...device, onNavigate };
 }

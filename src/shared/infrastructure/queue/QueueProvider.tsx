@@ -11,6 +11,7 @@ import { createRequiredContext } from '@/shared/createRequiredContext';
 import { type FileSystem, useDeviceServices } from '@/shared/ports';
 import { uploadMedia } from '../api';
 import { invalidateTopics, queryKeys } from '../query';
+import { socketEventTopics } from '../query/queryKeys';
 import { useSocket } from '../realtime';
 import { applyWrite } from './queueRules';
 import { type ConfirmedRecord, QueueRunner } from './QueueRunner';
@@ -60,12 +61,18 @@ function startSending(
       cacheConfirmedWrite(queryClient, write, record),
     onIdle: topics => void invalidateTopics(queryClient, topics),
   });
-  socket.on('connect', runner.resume);
+  const subscribeToSocket = (event: string, listener: () => void) => {
+    socket.on(event, listener);
+    return () => socket.off(event, listener);
+  };
   const cleanups = [
     runner.start(),
     onlineManager.subscribe(runner.resume),
     focusManager.subscribe(runner.resume),
-    () => socket.off('connect', runner.resume),
+    subscribeToSocket('connect', runner.resume),
+    ...Object.entries(socketEventTopics).map(([event, topic]) =>
+      subscribeToSocket(event, () => runner.reportChange(topic)),
+    ),
   ];
   return () => cleanups.forEach(cleanup => cleanup());
 }

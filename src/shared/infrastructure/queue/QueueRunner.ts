@@ -29,6 +29,7 @@ export class QueueRunner {
   private isRunning = false;
   private isSending = false;
   private isUploading = false;
+  private readonly changedTopics = new Set<Topic>();
   private backoffMs = INITIAL_BACKOFF_MS;
   private backoffTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -54,6 +55,19 @@ export class QueueRunner {
     this.backoffMs = INITIAL_BACKOFF_MS;
     this.endBackoff();
   };
+
+  /** Reports a change on the server. It waits for the current run of writes, which may be its cause. */
+  reportChange(topic: Topic) {
+    this.changedTopics.add(topic);
+    this.flushChanges();
+  }
+
+  private flushChanges() {
+    if (!this.isSending && this.changedTopics.size > 0) {
+      this.dependencies.onIdle([...this.changedTopics]);
+      this.changedTopics.clear();
+    }
+  }
 
   private canSend() {
     return this.isRunning && !this.backoffTimer && this.dependencies.isOnline();
@@ -82,14 +96,13 @@ export class QueueRunner {
   }
 
   private async sendWrites() {
-    const changedTopics = new Set<Topic>();
     this.isSending = true;
     try {
       while (this.canSend() && findNextWrite(this.queue.getWrites())) {
         const write = await this.queue.claim(findNextWrite);
         if (write && this.isRunning) {
           await this.sendWrite(write);
-          changedTopics.add(write.topic);
+          this.changedTopics.add(write.topic);
         }
       }
     } catch {
@@ -97,9 +110,7 @@ export class QueueRunner {
       this.startBackoff();
     }
     this.isSending = false;
-    if (changedTopics.size > 0) {
-      this.dependencies.onIdle([...changedTopics]);
-    }
+    this.flushChanges();
   }
 
   private async sendWrite(write: QueuedWrite) {

@@ -7,8 +7,6 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import { createRequiredContext } from '@/shared/createRequiredContext';
 import { getToken } from '../api/http';
-import { invalidateTopics } from '../query';
-import { socketEventTopics } from '../query/queryKeys';
 
 const RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 15_000;
@@ -39,9 +37,6 @@ function keepConnected(socket: Socket, queryClient: QueryClient) {
   socket.on('connect', refetchAllQueries);
   socket.on('disconnect', () => reconnectIfStopped(RECONNECT_DELAY_MS));
   socket.on('connect_error', () => reconnectIfStopped(MAX_RECONNECT_DELAY_MS));
-  for (const [event, topic] of Object.entries(socketEventTopics)) {
-    socket.on(event, () => void invalidateTopics(queryClient, [topic]));
-  }
   const unsubscribe = onlineManager.subscribe(isOnline => {
     if (isOnline && !socket.connected) {
       // Skips the rest of the backoff.
