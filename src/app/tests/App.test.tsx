@@ -1,7 +1,7 @@
 import {
   act,
   fireEvent,
-  render,
+  renderAsync,
   screen,
   waitFor,
 } from '@testing-library/react-native';
@@ -35,7 +35,9 @@ async function renderApp(audience: Audience, routes: StubRoutes = {}) {
     audience,
     routes: { ...ROUTES, ...routes },
   });
-  render(<App services={device.services} apiUrl="http://api.test" />);
+  await renderAsync(
+    <App services={device.services} apiUrl="http://api.test" />,
+  );
   return device;
 }
 
@@ -95,12 +97,16 @@ test('a 401 returns to sign-in and forgets the token', async () => {
 });
 
 test('an invite link opens the code screen with its code', async () => {
+  jest.mocked(Linking.addEventListener).mockClear();
   await renderApp('signedOut');
   await screen.findByText('Plomada');
-  const [, openLink] =
-    jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
+  const url = 'plomada://invite/K7M29XQ4';
 
-  act(() => openLink?.({ url: 'plomada://invite/K7M29XQ4' }));
+  act(() =>
+    jest
+      .mocked(Linking.addEventListener)
+      .mock.calls.forEach(([, listener]) => listener({ url })),
+  );
 
   await waitFor(() =>
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M29XQ4'),

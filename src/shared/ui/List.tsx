@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { ListCell } from './ListCell';
 import { type ScrollOptions, useScrollProps } from './useScrollProps';
 
 type Props<Item> = ScrollOptions &
@@ -45,6 +46,7 @@ export function List<Item extends { id: string }>({
       {...useScrollProps({ onRefresh, bottomSpace })}
       {...listProps}
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={item => item.id}
       keyboardDismissMode="on-drag"
       // A record added at the top must come into view.
