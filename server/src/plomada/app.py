@@ -16,6 +16,7 @@ from plomada.auth.sessions import TOKEN_LIFETIME
 from plomada.core import health, openapi
 from plomada.core.database import db
 from plomada.core.error_handlers import register_error_handlers
+from plomada.core.json_provider import JsonProvider
 from plomada.core.localization import get_request_language
 from plomada.core.rate_limits import limiter
 from plomada.core.redis import REDIS_TIMEOUTS, create_redis_client
@@ -76,6 +77,7 @@ def create_app(
     extra_config: Mapping[str, Any] | None = None,
 ) -> Flask:
     app = Flask("plomada", static_folder=None)
+    app.json = JsonProvider(app)
     app.config.update(_build_config(settings), **(extra_config or {}))
     redis_url = str(settings.redis_url)
     app.extensions.update(

@@ -11,7 +11,7 @@ from pydantic import AfterValidator, Field
 from plomada.budgets.models import ApprovalChannel, BudgetKind, BudgetState
 from plomada.budgets.service import DEFAULT_VALIDITY_DAYS
 from plomada.core.arithmetic import ZERO
-from plomada.core.fields import Money, Name, Percentage, ShortText, SignedQuantity, Text
+from plomada.core.fields import Money, Name, Paragraph, Percentage, ShortText, SignedQuantity, Text
 from plomada.core.schemas import RequestSchema, ResponseSchema
 from plomada.core.units import Unit
 
@@ -24,7 +24,6 @@ def _refuse_zero(qty: Decimal) -> Decimal:
     return qty
 
 
-Paragraph = Annotated[Text, Field(min_length=1, max_length=1000)]
 Revision = Annotated[int, Field(ge=0, le=2**31 - 1)]
 
 

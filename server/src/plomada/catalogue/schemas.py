@@ -28,7 +28,7 @@ class ProductFilterQuery(RequestSchema):
 class ProductSearchQuery(ProductFilterQuery):
     query: ShortText = ""
     sort: ProductSort = ProductSort.RELEVANCE
-    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,6}$")] | None = None
+    cursor: Annotated[str, Field(max_length=6, pattern=r"^[0-9]+$")] | None = None
 
 
 class SupplierNameResponse(ResponseSchema):

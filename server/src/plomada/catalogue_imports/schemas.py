@@ -32,6 +32,11 @@ def _check_unique_fields(fields: list[ImportField | None]) -> list[ImportField |
     return fields
 
 
+FileSize = Annotated[
+    int,
+    Field(ge=0, json_schema_extra={"maximum": MAX_FILE_BYTES}),
+    AfterValidator(_check_file_size),
+]
 ColumnFields = Annotated[
     list[ImportField | None],
     Field(max_length=MAX_COLUMN_COUNT),
@@ -41,7 +46,7 @@ ColumnFields = Annotated[
 
 class NewImportRequest(RequestSchema):
     file_name: Annotated[ShortText, Field(min_length=1)]
-    size: Annotated[int, Field(ge=0), AfterValidator(_check_file_size)]
+    size: FileSize
 
 
 class ImportOptions(RequestSchema):
@@ -70,7 +75,7 @@ class ImportConfirmationRequest(RequestSchema):
 
 class ImportIssueQuery(RequestSchema):
     is_heading: bool = False
-    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,9}$")] | None = None
+    cursor: Annotated[str, Field(max_length=9, pattern=r"^[0-9]+$")] | None = None
 
 
 class ImportUploadResponse(ResponseSchema):

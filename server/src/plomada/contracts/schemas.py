@@ -10,7 +10,7 @@ from pydantic import Field
 from plomada.budgets.models import BudgetKind
 from plomada.companies.fields import Iban
 from plomada.contracts.models import MandateStatus, MilestoneAction, MilestoneState, PaymentMethod
-from plomada.core.fields import CalendarDate, Name, PositiveMoney, Text
+from plomada.core.fields import CalendarDate, Name, Paragraph, PositiveMoney
 from plomada.core.schemas import RequestSchema, ResponseSchema
 
 MAX_MILESTONE_COUNT = 100
@@ -41,7 +41,7 @@ class MilestoneApprovalQuery(RequestSchema):
 
 
 class DisputeRequest(RequestSchema):
-    reason: Annotated[Text, Field(min_length=1, max_length=1000)]
+    reason: Paragraph
 
 
 class RecordPaymentRequest(RequestSchema):

@@ -33,14 +33,24 @@ def _normalize_email(text: str) -> str:
         raise ValueError(_("Enter a valid e-mail address.")) from error
 
 
-def _declare_decimal_string(decimal_places: int) -> WithJsonSchema:
-    return WithJsonSchema({"type": "string", "pattern": rf"^-?\d+(\.\d{{1,{decimal_places}}})?$"})
+def _declare_decimal_string(maximum: Decimal, *, is_signed: bool = False) -> WithJsonSchema:
+    """State in OpenAPI that the value is a string with at most the digits of `maximum`."""
+    whole_digits, decimals = str(maximum).split(".")
+    sign = "-?" if is_signed else ""
+    return WithJsonSchema(
+        {
+            "type": "string",
+            "pattern": rf"^{sign}\d{{1,{len(whole_digits)}}}(\.\d{{1,{len(decimals)}}})?$",
+            "maxLength": len(str(-maximum if is_signed else maximum)),
+        }
+    )
 
 
 # PostgreSQL cannot store a NUL character. A field that uses `Text` adds its own `max_length`.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 Name = Annotated[Text, Field(min_length=1, max_length=120)]
 ShortText = Annotated[Text, Field(max_length=250)]
+Paragraph = Annotated[Text, Field(min_length=1, max_length=1000)]
 LongText = Annotated[Text, Field(max_length=5000)]
 Phone = Annotated[Text, Field(max_length=32), AfterValidator(_normalize_phone)]
 Email = Annotated[Text, Field(max_length=254), AfterValidator(_normalize_email)]
@@ -54,35 +64,35 @@ Money = Annotated[
     Decimal,
     Field(ge=0, le=MAX_AMOUNT, decimal_places=2),
     AfterValidator(round_money),
-    _declare_decimal_string(2),
+    _declare_decimal_string(MAX_AMOUNT),
 ]
 PositiveMoney = Annotated[
     Decimal,
     Field(gt=0, le=MAX_AMOUNT, decimal_places=2),
     AfterValidator(round_money),
-    _declare_decimal_string(2),
+    _declare_decimal_string(MAX_AMOUNT),
 ]
 SignedMoney = Annotated[
     Decimal,
     Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT, decimal_places=2),
     AfterValidator(round_money),
-    _declare_decimal_string(2),
+    _declare_decimal_string(MAX_AMOUNT, is_signed=True),
 ]
 Percentage = Annotated[
     Decimal,
     Field(ge=0, le=100, decimal_places=2),
     AfterValidator(round_money),
-    _declare_decimal_string(2),
+    _declare_decimal_string(Decimal("100.00")),
 ]
 PositiveQuantity = Annotated[
     Decimal,
     Field(gt=0, le=MAX_QUANTITY, decimal_places=3),
     AfterValidator(round_quantity),
-    _declare_decimal_string(3),
+    _declare_decimal_string(MAX_QUANTITY),
 ]
 SignedQuantity = Annotated[
     Decimal,
     Field(ge=-MAX_QUANTITY, le=MAX_QUANTITY, decimal_places=3),
     AfterValidator(round_quantity),
-    _declare_decimal_string(3),
+    _declare_decimal_string(MAX_QUANTITY, is_signed=True),
 ]

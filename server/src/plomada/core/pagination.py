@@ -2,6 +2,7 @@
 
 import base64
 import uuid
+from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar
 
 from flask_babel import gettext as _
@@ -37,7 +38,11 @@ def _encode_cursor(sort_value: object, record_id: uuid.UUID) -> str:
 def _decode_cursor(cursor: str, sort_type: type) -> tuple[object, uuid.UUID]:
     try:
         sort_text, id_text = base64.urlsafe_b64decode(cursor).decode().split("|")
-        return TypeAdapter(sort_type).validate_python(sort_text), uuid.UUID(id_text)
+        sort_value: object = TypeAdapter(sort_type).validate_python(sort_text)
+        # PostgreSQL refuses some of the offsets that Python accepts.
+        if isinstance(sort_value, datetime) and sort_value.utcoffset():
+            raise ValueError(f"Cursor time {sort_text} is not in UTC")
+        return sort_value, uuid.UUID(id_text)
     except ValueError as error:
         raise InvalidInputError(
             "invalid_cursor", _("This value is not valid."), "cursor"

@@ -6,9 +6,9 @@ from typing import Annotated, Self
 from flask_babel import gettext as _
 from pydantic import Field, field_validator, model_validator
 
-from plomada.budgets.schemas import MAX_LINE_COUNT, BudgetLineProductResponse, Paragraph
+from plomada.budgets.schemas import MAX_LINE_COUNT, BudgetLineProductResponse
 from plomada.catalogue.models import Product
-from plomada.core.fields import Money, Name, PositiveQuantity
+from plomada.core.fields import Money, Name, Paragraph, PositiveQuantity
 from plomada.core.schemas import RequestSchema, ResponseSchema
 from plomada.core.units import Unit
 

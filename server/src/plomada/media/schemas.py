@@ -8,12 +8,19 @@ from plomada.core.schemas import RequestSchema, ResponseSchema
 from plomada.media.models import Media, MediaPurpose, MediaType
 from plomada.services import get_services
 
+BYTES_PER_MEGABYTE = 1024 * 1024
+MAX_MEGABYTES = {MediaType.PHOTO: 15, MediaType.VIDEO: 200}
+MAX_UPLOAD_BYTES = max(MAX_MEGABYTES.values()) * BYTES_PER_MEGABYTE
+
 
 class UploadRequest(RequestSchema):
     id: uuid.UUID
     purpose: MediaPurpose
     content_type: ShortText
-    size: Annotated[int, Field(ge=0, description="In bytes.")]
+    # `uploads` enforces the maximum of each media type, with a message that names it.
+    size: Annotated[
+        int, Field(ge=0, description="In bytes.", json_schema_extra={"maximum": MAX_UPLOAD_BYTES})
+    ]
 
 
 class UploadTargetResponse(ResponseSchema):

@@ -12,13 +12,16 @@ from plomada.core.idempotency import find_replayed_record
 from plomada.core.tasks import enqueue_task
 from plomada.media.models import Media, MediaPurpose, MediaType, Upload
 from plomada.media.objects import open_object
-from plomada.media.schemas import UploadRequest, UploadTargetResponse
+from plomada.media.schemas import (
+    BYTES_PER_MEGABYTE,
+    MAX_MEGABYTES,
+    UploadRequest,
+    UploadTargetResponse,
+)
 from plomada.media.service import create_media, select_own_media
 from plomada.media.tasks import create_thumbnail, delete_stored_objects
 from plomada.services import get_services
 
-BYTES_PER_MEGABYTE = 1024 * 1024
-MAX_MEGABYTES = {MediaType.PHOTO: 15, MediaType.VIDEO: 200}
 MEDIA_TYPES = {
     "image/jpeg": MediaType.PHOTO,
     "image/png": MediaType.PHOTO,

@@ -1,7 +1,7 @@
 import textwrap
 import uuid
 from collections.abc import Iterable
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
@@ -49,7 +49,9 @@ def _attach_unused_media(user: User, media_ids: list[uuid.UUID]) -> list[Media]:
 def _resolve_publication_time(phone_time: datetime | None) -> datetime:
     """Trust the phone's clock within limits, so that queued reports keep their day and order."""
     now = get_current_time()
-    return phone_time if phone_time and now - MAX_BACKDATING <= phone_time <= now else now
+    if phone_time and now - MAX_BACKDATING <= phone_time <= now:
+        return phone_time.astimezone(UTC)
+    return now
 
 
 def _update_progress(project: Project) -> None:
