@@ -3,11 +3,13 @@ from datetime import datetime, timedelta
 import pytest
 from sqlalchemy import select
 
+from dev.fakes.payments import CANCELLED_MANDATES_KEY
 from plomada.account.models import RetainedContract
 from plomada.account.tasks import process_deletion_requests, purge_retained_contracts
 from plomada.auth.models import User
 from plomada.contracts.models import MandateStatus, PaymentAttempt
 from plomada.core.database import db, get_current_time
+from plomada.core.redis import get_redis
 from plomada.media.models import MediaPurpose
 from plomada.media.service import read_media
 from plomada.projects.invites import create_invite
@@ -196,3 +198,21 @@ def test_erased_operator_leaves_the_courses_whole(operator):
 
     assert find_in_database(*personal_data) == set()
     assert read_media(course.cover)
+
+
+def test_sign_in_that_overlaps_the_request_gives_no_access(app, contractor):
+    request_deletion(contractor)
+
+    overlapping_session = ApiClient(app, contractor.user)
+
+    assert overlapping_session.get("/projects").status_code == 401
+
+
+def test_erasure_cancels_a_mandate_that_overlapped_the_request(contractor, project, member):
+    contract = create_contract(project)
+    request_deletion(contractor)
+    reference = create_mandate(contract, member.user).reference
+
+    run_task_later(process_deletion_requests, days=2)
+
+    assert get_redis().sismember(CANCELLED_MANDATES_KEY, reference)

@@ -10,6 +10,7 @@ from plomada.contracts.models import MandateStatus, MilestoneState
 from plomada.contracts.tasks import cancel_gateway_mandate, get_gateway
 from plomada.core.redis import get_redis
 from plomada.services import get_services
+from tests.account.factories import request_deletion
 from tests.contracts.factories import create_mandate
 from tests.contracts.support import (
     IBAN,
@@ -146,3 +147,9 @@ class TestWithoutGateway:
 
     def test_webhook_does_not_exist(self, anonymous):
         assert anonymous.post(WEBHOOK_PATH, {}).status_code == 404
+
+
+def test_contractor_who_requested_deletion_takes_no_mandate(contractor, member, project, contract):
+    request_deletion(contractor)
+
+    assert post_mandate(member, project).json["code"] == "debit_unavailable"

@@ -1,9 +1,11 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import time_machine
 from kombu.exceptions import OperationalError
-from sqlalchemy import select
+from sqlalchemy import exc, select
 
+from plomada.auth.models import CodePurpose
 from plomada.auth.tasks import send_email_code
 from plomada.core.database import db, get_current_time
 from plomada.core.tasks import republish_tasks
@@ -35,3 +37,13 @@ def test_task_that_the_broker_refused_runs_later(anonymous, contractor, monkeypa
         republish_tasks()
 
     assert len(list_messages_to(email)) == 1
+
+
+def test_task_that_loses_the_database_runs_again(contractor, monkeypatch):
+    outage = exc.OperationalError("SELECT 1", {}, ConnectionError())
+    monkeypatch.setattr("plomada.auth.tasks.issue_code", Mock(side_effect=[outage, "123456"]))
+    db.session.commit()
+
+    send_email_code.apply([str(contractor.user.id), CodePurpose.CONFIRM_EMAIL], throw=False)
+
+    assert len(list_messages_to(contractor.user.email)) == 1

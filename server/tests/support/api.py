@@ -2,9 +2,12 @@ from concurrent.futures import ThreadPoolExecutor
 from contextvars import Context
 from functools import partialmethod
 
+from sqlalchemy import text
+
 from plomada.app import API_PREFIX
 from plomada.auth.sessions import start_session
 from plomada.core.database import db
+from tests.support.sockets import wait_until
 
 
 class ApiClient:
@@ -43,3 +46,20 @@ def send_concurrently(*requests):
     db.session.commit()
     with ThreadPoolExecutor(len(requests)) as executor:
         return list(executor.map(lambda request: ApiClient.send(*request), requests))
+
+
+def _is_blocking_a_query():
+    blocked_queries = "SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    return db.session.scalar(text(f"SELECT EXISTS ({blocked_queries})"))
+
+
+def send_behind_lock(client, method, path, json=None, before_commit=lambda: None):
+    """Send a request, and commit the test's transaction once the request waits for its locks."""
+    with ThreadPoolExecutor(1) as executor:
+        response = executor.submit(client.send, method, path, json)
+        try:
+            wait_until(_is_blocking_a_query)
+            before_commit()
+        finally:
+            db.session.commit()
+        return response.result()

@@ -83,6 +83,8 @@ def erase_user(user: User) -> None:
 
     locking_statement = select_involved_projects(user).order_by(Project.id)
     projects = db.session.scalars(locking_statement.with_for_update(key_share=True)).all()
+    # A mandate that was created while the request was being stored escaped its cancellation.
+    cancel_user_mandates(user)
     retain_contracts(user)
     if user.role is Role.CLIENT:
         remove_client_traces(user, projects)

@@ -47,7 +47,8 @@ def authenticate_token(token: str) -> tuple[User, uuid.UUID]:
         .where(UserSession.id == session_id)
         .options(joinedload(User.company))
     )
-    if user is None:
+    # A sign-in that overlaps a deletion request can start a session after the revocation.
+    if user is None or user.deletion_requested_at is not None:
         raise UnauthorizedError
     return user, session_id
 

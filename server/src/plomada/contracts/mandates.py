@@ -29,7 +29,7 @@ def _find_open_mandate(contract: Contract, holder: User) -> Mandate | None:
 
 def create_mandate(contract: Contract, holder: User, request: MandateRequest) -> None:
     """Call the gateway within the request, so that the IBAN is never stored."""
-    if not is_debit_available():
+    if not is_debit_available() or contract.project.company.owner.deletion_requested_at:
         raise ConflictError("debit_unavailable", _("Direct debit is not offered. Pay by transfer."))
     if _find_open_mandate(contract, holder):
         raise ConflictError(

@@ -5,11 +5,11 @@ from datetime import timedelta
 from typing import cast
 
 from flask_socketio import SocketIO
-from socketio import Server
 
 from plomada.core.redis import get_redis
 from plomada.core.schemas import ResponseSchema
 from plomada.core.transaction import call_after_commit
+from socketio import Server
 
 SOCKET_REGISTRY_LIFETIME = timedelta(days=30)
 

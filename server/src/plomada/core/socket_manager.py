@@ -7,9 +7,9 @@ from urllib.parse import urlsplit
 from redis import RedisError
 from redis import TimeoutError as RedisTimeoutError
 from redis.client import PubSub
-from socketio import RedisManager
 
 from plomada.core.redis import REDIS_TIMEOUTS, create_redis_client
+from socketio import RedisManager
 
 IDLE_TIMEOUT_SECONDS = 5
 RESUBSCRIBE_DELAY_SECONDS = 1

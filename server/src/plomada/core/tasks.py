@@ -10,6 +10,7 @@ from celery import current_app as current_celery_app
 from flask import Flask
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plomada.core.database import Base, CreationTime, PrimaryKey, db, get_current_time
@@ -17,6 +18,8 @@ from plomada.core.redis import REDIS_TIMEOUTS
 from plomada.core.transaction import call_after_commit, commit_transaction
 
 REPUBLISH_INTERVAL = timedelta(seconds=30)
+DATABASE_RETRY_DELAY_SECONDS = 30
+DATABASE_RETRY_COUNT = 120
 
 _beat_schedule: dict[str, dict[str, Any]] = {}
 
@@ -46,12 +49,12 @@ def enqueue_task(task: "Task[..., None]", *arguments: uuid.UUID | str) -> None:
 
 
 def periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[], None]"]:
-    """Declare a task that the scheduler runs every `interval`."""
+    """Declare a task that the scheduler runs every `interval`. Its next run is its only retry."""
 
     def decorate(function: Callable[[], None]) -> "Task[[], None]":
         name = f"{function.__module__}.{function.__name__}"
         _beat_schedule[name] = {"task": name, "schedule": interval}
-        return shared_task(name=name)(function)
+        return shared_task(name=name, max_retries=0)(function)
 
     return decorate
 
@@ -68,11 +71,19 @@ def republish_tasks() -> None:
 def create_celery_app(app: Flask, redis_url: str, packages: list[str]) -> Celery:
     """Create the Celery app, with the tasks of the `tasks` module of each of `packages`."""
 
-    class TransactionalTask(Task):  # type: ignore[type-arg]
+    class TransactionalTask(Task[..., None]):
+        """Commits once, and runs again after a database outage or a deadlock."""
+
+        default_retry_delay = DATABASE_RETRY_DELAY_SECONDS
+        max_retries = DATABASE_RETRY_COUNT
+
         def __call__(self, *args: object, **kwargs: object) -> None:
-            with app.app_context():
-                self.run(*args, **kwargs)
-                commit_transaction()
+            try:
+                with app.app_context():
+                    self.run(*args, **kwargs)
+                    commit_transaction()
+            except OperationalError as error:
+                raise self.retry(exc=error) from error
 
     celery_app: Celery = Celery(app.name, broker=redis_url, task_cls=TransactionalTask)
     celery_app.autodiscover_tasks(packages, force=True)

@@ -27,4 +27,6 @@ def get_project(user: User, project_id: uuid.UUID) -> Project:
 
 def lock_project(user: User, project_id: uuid.UUID) -> Project:
     """Every state change under a project takes this lock first, so none can deadlock another."""
-    return get_one_for_update(select_visible_projects(user).where(Project.id == project_id))
+    project = get_one_for_update(select_visible_projects(user).where(Project.id == project_id))
+    # The locking statement read the memberships before it waited, so it can miss a removal.
+    return project if user.company else get_project(user, project_id)

@@ -32,7 +32,7 @@ def _describe_project(project: Project) -> InvitedProjectResponse:
 @endpoint(Role.CONTRACTOR, status=HTTPStatus.CREATED)
 def create_invite(project_id: uuid.UUID) -> InviteResponse:
     """Create a single-use code that lasts 14 days."""
-    invite = invites.create_invite(get_project(get_current_user(), project_id))
+    invite = invites.create_invite(lock_project(get_current_user(), project_id))
     return InviteResponse(
         code=invite.code,
         expires_at=invite.expires_at,
@@ -45,7 +45,7 @@ def create_invite(project_id: uuid.UUID) -> InviteResponse:
 @public_endpoint()
 def check_invite(json: InviteCodeRequest) -> InvitedProjectResponse:
     """Name the project of a code without using the code."""
-    return _describe_project(invites.lock_usable_invite(json.invite_code).project)
+    return _describe_project(invites.get_usable_invite(json.invite_code).project)
 
 
 @blueprint.post("/invites/redeem")

@@ -34,8 +34,8 @@ def create_invite(project: Project) -> Invite:
     return invite
 
 
-def lock_usable_invite(code: str) -> Invite:
-    invite = db.session.get(Invite, code, with_for_update=True)
+def get_usable_invite(code: str) -> Invite:
+    invite = db.session.get(Invite, code)
     if invite is None:
         message = _("We could not find this code. Check it and try again.")
         raise InvalidInputError("invite_unknown", message, "inviteCode")
@@ -48,9 +48,16 @@ def lock_usable_invite(code: str) -> Invite:
     return invite
 
 
+def _lock_usable_invite(code: str) -> Invite:
+    """Lock the code's project, and read the code only once the lock is held."""
+    project_id = select(Invite.project_id).where(Invite.code == code).scalar_subquery()
+    db.session.execute(select(Project.id).filter_by(id=project_id).with_for_update(key_share=True))
+    return get_usable_invite(code)
+
+
 def redeem_invite(user: User, code: str) -> Project:
     """Make `user` a member. An existing member leaves the code unused for someone else."""
-    invite = lock_usable_invite(code)
+    invite = _lock_usable_invite(code)
     project = invite.project
     if db.session.get(ProjectMember, (project.id, user.id)):
         return project
