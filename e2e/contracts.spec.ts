@@ -3,6 +3,7 @@ import {
   CLIENT_IBAN,
   createApprovedProject,
   createRequestedMilestone,
+  getMilestoneRow,
   REFUSED_IBAN,
   returnLastDebit,
   setPaymentOutcome,
@@ -18,10 +19,6 @@ async function openContractTab(openApp: OpenApp, account: Account) {
     ? phone.openClientProject('Ruzafa flat', 'milestones')
     : phone.openProject('Ruzafa flat', 'contract'));
   return phone;
-}
-
-function getMilestoneRow(phone: Phone, title: string) {
-  return phone.getButton(new RegExp(`^${title}`));
 }
 
 async function approveAndPay(phone: Phone) {

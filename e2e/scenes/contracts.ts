@@ -62,11 +62,25 @@ async function createContractorWithReturnedDebit() {
   return contractor;
 }
 
+async function createContractorPaidInFull() {
+  const { contractor, fetchContract } = await createRequestedMilestone();
+  for (const { id, amount } of (await fetchContract()).milestones) {
+    const payment = { amount, date: '2026-03-02', method: 'transfer' };
+    await contractor.post(`/milestones/${id}/payments`, payment);
+  }
+  return contractor;
+}
+
 const openPatraix = (phone: Phone) => openContract(phone, 'Patraix kitchen');
 
 export const contractsScenes: Scene[] = [
   { name: 'contracts-tab', account: 'contractor', open: openContract },
   { name: 'contracts-disputed', account: 'contractor', open: openPatraix },
+  {
+    name: 'contracts-paid-in-full',
+    account: createContractorPaidInFull,
+    open: openContract,
+  },
   {
     name: 'contracts-cancelled',
     account: 'contractor',

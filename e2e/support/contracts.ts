@@ -3,6 +3,7 @@ import type { Schemas } from './Account';
 import { createSentBudget } from './budgets';
 import { API_URL } from './environment';
 import { createSharedProject } from './factories';
+import type { Phone } from './Phone';
 
 type Contract = Schemas['ContractResponse'];
 
@@ -43,6 +44,10 @@ export async function createRequestedMilestone({ hasMandate = false } = {}) {
     await expect.poll(fetchContract).toMatchObject({ mandateStatus: 'active' });
   }
   return { ...parties, milestonePath, fetchContract };
+}
+
+export function getMilestoneRow(phone: Phone, title: string) {
+  return phone.getButton(new RegExp(`^${title}`));
 }
 
 async function controlBank(method: string, path: string, body: object) {

@@ -5,5 +5,5 @@ export { MediaViewer } from './components/MediaViewer';
 export { PhotoField } from './components/PhotoField';
 export { UploadStatus } from './components/UploadStatus';
 export { usePrepareMedia, useUploadMedia } from './hooks/useMediaSubmission';
-export type { FormMedia, Media } from './types';
+export type { FormMedia } from './types';
 export { describeRefusal } from './uploadState';

@@ -6,6 +6,7 @@ export { ProjectPickerSheet } from './components/ProjectPickerSheet';
 export { ProjectProgress } from './components/ProjectProgress';
 export { ProjectStatusPill } from './components/ProjectStatusPill';
 export { useProject, useProjects } from './hooks/useProjects';
+export { useProjectStatusChange } from './hooks/useProjectStatusChange';
 export { projectsScreens } from './routes';
 export { ProjectsScreen } from './screens/ProjectsScreen';
 export { isProjectOpen } from './searchProjects';

@@ -66,10 +66,14 @@ export function formatDatePattern(date: string, pattern: string): string {
   return format(parseISO(date), pattern, { locale: isSpanish() ? es : enUS });
 }
 
+function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** `4 Jan`, with the year unless it is the current one. */
 export function formatDate(date: string): string {
   const pattern = isThisYear(parseISO(date)) ? 'd MMM' : 'd MMM yyyy';
-  return formatDatePattern(date, pattern);
+  return preventWrapping(formatDatePattern(date, pattern));
 }
 
 export function formatFullDate(date: string): string {
@@ -89,5 +93,5 @@ export function formatRelativeDay(date: string): string {
   if (count <= 1) {
     return i18n.t(count === 0 ? 'common.today' : 'common.yesterday');
   }
-  return i18n.t('common.daysAgo', { count });
+  return preventWrapping(i18n.t('common.daysAgo', { count }));
 }

@@ -1,11 +1,13 @@
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { MilestoneHistory, MilestonePill } from '@/features/contracts';
-import { formatFullDate, formatMoney } from '@/shared/i18n/format';
+import {
+  MilestoneHistory,
+  MilestonePill,
+  PaymentRow,
+} from '@/features/contracts';
+import { formatMoney } from '@/shared/i18n/format';
 import type { Schemas } from '@/shared/infrastructure/api';
-import { Pill, Row, RowGroup, Sheet } from '@/shared/ui';
+import { Row, RowGroup, Sheet } from '@/shared/ui';
 
 /** Opens the milestone's payments and history. */
 export function RetainedMilestoneRow({
@@ -13,7 +15,6 @@ export function RetainedMilestoneRow({
 }: {
   milestone: Schemas['MilestoneRecord'];
 }) {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { title, amount, state, payments } = milestone;
 
@@ -36,18 +37,7 @@ export function RetainedMilestoneRow({
           {payments.length > 0 && (
             <RowGroup>
               {payments.map(payment => (
-                <Row
-                  key={payment.id}
-                  icon={ArrowDownLeft}
-                  tone={payment.reversedAt ? 'neutral' : 'success'}
-                  title={formatMoney(payment.amount)}
-                  caption={`${t(`contracts.payment.methods.${payment.method}`)} · ${formatFullDate(payment.date)}`}
-                  trailing={
-                    payment.reversedAt && (
-                      <Pill label={t('contracts.payment.reversed')} />
-                    )
-                  }
-                />
+                <PaymentRow key={payment.id} payment={payment} />
               ))}
             </RowGroup>
           )}

@@ -20,6 +20,7 @@ import {
   SectionTitle,
   Text,
 } from '@/shared/ui';
+import { FigurePanel } from '@/shared/ui/FigurePanel';
 import type { RetainedContract } from '../api';
 import { RetainedBudgetRow } from '../components/RetainedBudgetRow';
 import { RetainedMilestoneRow } from '../components/RetainedMilestoneRow';
@@ -42,7 +43,7 @@ function RecordContent({ snapshot, createdAt, expiresAt }: RetainedContract) {
             {formatMoney(snapshot.total)}
           </Text>
         </View>
-        <View className="flex-row gap-3 rounded-xl bg-muted p-3">
+        <FigurePanel>
           <Figure
             label={t('account.retained.paid')}
             value={formatMoney(
@@ -53,7 +54,7 @@ function RecordContent({ snapshot, createdAt, expiresAt }: RetainedContract) {
             label={t('account.retained.unpaid')}
             value={formatMoney(sumMoney(milestones.map(item => item.balance)))}
           />
-        </View>
+        </FigurePanel>
       </Card>
       <Notice icon={Archive} message={t('account.retained.keptUntil', dates)} />
 

@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { invalidateTopics } from '@/shared/infrastructure/query';
 import {
   CardsSkeleton,
   EmptyState,
@@ -28,6 +30,7 @@ export function ContractQueryView({
 }: Props) {
   const { t } = useTranslation();
   const query = useContract(projectId);
+  const queryClient = useQueryClient();
   const skeleton = (
     <>
       <CardsSkeleton count={1} />
@@ -45,7 +48,9 @@ export function ContractQueryView({
     <QueryView query={query} skeleton={skeleton}>
       {contract => (
         <>
-          <ScrollContent onRefresh={query.refetch}>
+          <ScrollContent
+            onRefresh={() => invalidateTopics(queryClient, ['contracts'])}
+          >
             {contract ? children(contract) : (emptyState ?? defaultEmptyState)}
           </ScrollContent>
           {contract && renderFooter?.(contract)}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sumMoney } from '@/shared/domain/arithmetic';
 import { formatMoney } from '@/shared/i18n/format';
-import { Card, Figure, Icon, Text, TONES } from '@/shared/ui';
+import { Card, Figure, Icon, ProgressBar, Text, TONES } from '@/shared/ui';
+import { FigurePanel } from '@/shared/ui/FigurePanel';
 import type { Contract, Milestone } from '../api';
 import { MANDATE_TONES } from './milestoneStyles';
 import { MandatePill } from './StatusPills';
@@ -15,43 +16,30 @@ const AWAITED_STATES: Milestone['state'][] = [
   'failed',
 ];
 
-function CollectionBar({
-  contract,
-  label,
-}: {
-  contract: Contract;
-  label: string;
-}) {
+type Props = { contract: Contract; label: string };
+
+function CollectionBar({ contract, label }: Props) {
   const awaitedMilestones = contract.milestones.filter(({ state }) =>
     AWAITED_STATES.includes(state),
   );
   const getPercent = (amount: string) =>
     (Number(amount) / Number(contract.total)) * 100 || 0;
-  const segments = [
-    { color: 'bg-success-bar', amount: contract.collectedAmount },
-    { color: 'bg-primary', amount: contract.collectingAmount },
-    {
-      color: 'bg-warning-bar',
-      amount: sumMoney(awaitedMilestones.map(({ balance }) => balance)),
-    },
-  ].filter(({ amount }) => Number(amount) > 0);
+  const awaitedAmount = sumMoney(
+    awaitedMilestones.map(({ balance }) => balance),
+  );
   return (
-    <View
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(getPercent(contract.collectedAmount))}
-      className="h-2 flex-row gap-0.5 overflow-hidden rounded-full bg-muted"
-    >
-      {segments.map(({ color, amount }) => (
-        <View
-          key={color}
-          className={color}
-          style={{ width: `${getPercent(amount)}%` }}
-        />
-      ))}
-    </View>
+    <ProgressBar
+      label={label}
+      percent={getPercent(contract.collectedAmount)}
+      fillClassName="bg-success-bar"
+      extraSegments={[
+        {
+          percent: getPercent(contract.collectingAmount),
+          className: 'bg-primary',
+        },
+        { percent: getPercent(awaitedAmount), className: 'bg-warning-bar' },
+      ]}
+    />
   );
 }
 
@@ -74,13 +62,7 @@ function MandateLine({ contract }: { contract: Contract }) {
   );
 }
 
-export function ContractSummary({
-  contract,
-  label,
-}: {
-  contract: Contract;
-  label: string;
-}) {
+export function ContractSummary({ contract, label }: Props) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -94,7 +76,7 @@ export function ContractSummary({
         </View>
       </View>
       <CollectionBar contract={contract} label={label} />
-      <View className="flex-row gap-3 rounded-xl bg-muted px-3 py-2.5">
+      <FigurePanel>
         <Figure
           label={t('contracts.inCollection')}
           value={formatMoney(contract.collectingAmount)}
@@ -103,7 +85,7 @@ export function ContractSummary({
           label={t('contracts.outstanding')}
           value={formatMoney(contract.outstandingAmount)}
         />
-      </View>
+      </FigurePanel>
       {contract.isDebitAvailable && <MandateLine contract={contract} />}
     </Card>
   );

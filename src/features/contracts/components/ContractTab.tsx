@@ -6,14 +6,16 @@ import { isProjectOpen, useProject } from '@/features/projects';
 import { useStackNavigation } from '@/shared/navigation';
 import { Notice, Row, RowGroup, SectionTitle } from '@/shared/ui';
 import type { Contract, Milestone } from '../api';
-import { hasAction } from '../domain/milestones';
+import { hasAction, isPaidInFull } from '../domain/milestones';
 import { ContractorActions } from './ContractorActions';
 import { ContractProposal } from './ContractProposal';
 import { ContractQueryView } from './ContractQueryView';
 import { ContractSummary } from './ContractSummary';
 import { DisputeReason } from './DisputeReason';
+import { FinishProjectButton } from './FinishProjectButton';
 import { InviteNotice } from './InviteNotice';
 import { MilestoneList } from './MilestoneList';
+import { PaidInFullCard } from './PaidInFullCard';
 import { TermsRow } from './TermsRow';
 
 function ContractOverview({ contract }: { contract: Contract }) {
@@ -21,6 +23,7 @@ function ContractOverview({ contract }: { contract: Contract }) {
   const navigation = useStackNavigation();
   const { projectId, milestones, isProjectCancelled } = contract;
   const project = useProject(projectId).data;
+  const isOpen = !!project && isProjectOpen(project);
   const startChangeOrder = useStartChangeOrder(projectId);
   const nextMilestone = milestones.find(milestone =>
     hasAction(milestone, 'request'),
@@ -50,6 +53,11 @@ function ContractOverview({ contract }: { contract: Contract }) {
         <Notice tone="neutral" message={t('contracts.projectCancelled')} />
       )}
       <ContractSummary contract={contract} label={t('contracts.collected')} />
+      {isPaidInFull(contract) && (
+        <PaidInFullCard>
+          {isOpen && <FinishProjectButton projectId={projectId} />}
+        </PaidInFullCard>
+      )}
       <InviteNotice projectId={projectId} />
       <MilestoneList contract={contract} renderDetail={renderDetail} />
       <SectionTitle title={t('contracts.agreement')} />
@@ -63,7 +71,7 @@ function ContractOverview({ contract }: { contract: Contract }) {
             onPress={() => navigation.navigate('MilestonePlan', { projectId })}
           />
         )}
-        {project && isProjectOpen(project) && (
+        {isOpen && (
           <Row
             icon={FilePlus}
             title={t('contracts.newChangeOrder')}

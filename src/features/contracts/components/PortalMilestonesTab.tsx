@@ -8,6 +8,7 @@ import {
   hasAction,
   hasOpenMandate,
   isAwaitingTransfer,
+  isPaidInFull,
 } from '../domain/milestones';
 import { ClientActions } from './ClientActions';
 import { ContractQueryView } from './ContractQueryView';
@@ -15,6 +16,7 @@ import { ContractSummary } from './ContractSummary';
 import { DisputeReason } from './DisputeReason';
 import { MandateSheet } from './MandateSheet';
 import { MilestoneList } from './MilestoneList';
+import { PaidInFullCard } from './PaidInFullCard';
 import { TermsRow } from './TermsRow';
 import { TransferDetails } from './TransferDetails';
 
@@ -48,6 +50,7 @@ function MilestonesOverview({ contract }: { contract: Contract }) {
         <Notice tone="neutral" message={t('contracts.projectCancelled')} />
       )}
       <ContractSummary contract={contract} label={t('contracts.paid')} />
+      {isPaidInFull(contract) && <PaidInFullCard />}
       {shouldOfferMandate && (
         <RowGroup>
           <Row

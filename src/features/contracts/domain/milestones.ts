@@ -51,3 +51,7 @@ export function listPayableMilestones(contract: Contract): Milestone[] {
     hasAction(milestone, 'record_payment'),
   );
 }
+
+export function isPaidInFull({ collectedAmount, total }: Contract): boolean {
+  return Big(collectedAmount).eq(total);
+}

@@ -20,13 +20,13 @@ export function prefetchContract(queryClient: QueryClient, projectId: string) {
   return queryClient.prefetchQuery(getContractQuery(projectId));
 }
 
-/** `data` is null if the project has no contract, or is still in the write queue. */
+/** `data` is null if the project has no contract, is still in the write queue, or `projectId` is empty. */
 export function useContract(projectId: string) {
-  const isQueued = useIsPendingCreation(projectId);
+  const isStored = !useIsPendingCreation(projectId) && projectId !== '';
   return useQuery({
     ...getContractQuery(projectId),
-    enabled: !isQueued,
-    placeholderData: isQueued ? null : undefined,
+    enabled: isStored,
+    placeholderData: isStored ? undefined : null,
   });
 }
 

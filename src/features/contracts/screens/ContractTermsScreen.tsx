@@ -1,7 +1,6 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatDate, formatMoney } from '@/shared/i18n/format';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
 import {
@@ -13,6 +12,7 @@ import {
   SectionTitle,
   Text,
 } from '@/shared/ui';
+import { HeroCard } from '@/shared/ui/HeroCard';
 import type { Contract } from '../api';
 import { ContractQueryView } from '../components/ContractQueryView';
 import { Protections } from '../components/Protections';
@@ -59,27 +59,17 @@ export function ContractTermsScreen({ route }: ScreenProps<'ContractTerms'>) {
       <ContractQueryView projectId={route.params.projectId}>
         {contract => (
           <>
-            <View className="gap-3 rounded-2xl bg-primary p-4">
-              <View>
-                <Text variant="overline" color="on-primary">
-                  {t('contracts.terms.total')}
-                </Text>
-                <Text
-                  variant="hero"
-                  color="on-primary"
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                >
-                  {formatMoney(contract.total)}
-                </Text>
-              </View>
-              <Text color="on-primary">
+            <HeroCard
+              title={t('contracts.terms.total')}
+              value={formatMoney(contract.total)}
+            >
+              <Text color="on-primary" className="flex-1">
                 {t('contracts.terms.parties', {
                   company: contract.companyName,
                   client: contract.clientName,
                 })}
               </Text>
-            </View>
+            </HeroCard>
             <BudgetRows contract={contract} />
             <SectionTitle title={t('contracts.terms.protection')} />
             <Protections />

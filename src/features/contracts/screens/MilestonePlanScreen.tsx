@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { FormFallback } from '@/shared/forms/FormFallback';
 import type { ScreenProps } from '@/shared/navigation';
 import { Notice } from '@/shared/ui';
-import { FormFallback } from '../components/FormFallback';
 import { MilestonePlanEditor } from '../components/MilestonePlanEditor';
 import { useContract, useContractBasis } from '../hooks/useContract';
 

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormFallback } from '@/shared/forms/FormFallback';
 import type { ScreenProps } from '@/shared/navigation';
 import { EmptyState } from '@/shared/ui';
 import type { Milestone } from '../api';
-import { FormFallback } from '../components/FormFallback';
 import { PaymentForm } from '../components/PaymentForm';
 import { listPayableMilestones } from '../domain/milestones';
 import { useContract } from '../hooks/useContract';

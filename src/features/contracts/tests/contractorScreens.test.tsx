@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen, StubFailure } from '@/testing';
 import type { Payment } from '../api';
 import { ContractTab } from '../components/ContractTab';
+import { ContractTermsScreen } from '../screens/ContractTermsScreen';
 import { MilestoneScreen } from '../screens/MilestoneScreen';
 import { RecordPaymentScreen } from '../screens/RecordPaymentScreen';
 import { buildContract, CONTRACT_ROUTE } from './factories';
@@ -115,4 +116,15 @@ test('a removed milestone says so', async () => {
   expect(
     await screen.findByText('This milestone was removed'),
   ).toBeOnTheScreen();
+});
+
+test('the terms name both parties and quote the company', async () => {
+  await renderScreen(<ContractTermsScreen route={ROUTE} />, {
+    routes: { [CONTRACT_ROUTE]: buildContract() },
+  });
+
+  expect(
+    await screen.findByText('Between Reformas Albiol and Elena Soler'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Permits are not included.')).toBeOnTheScreen();
 });

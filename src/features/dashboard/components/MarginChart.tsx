@@ -9,9 +9,9 @@ import { formatMonth } from '../domain/periods';
 import { MarginPlot, PLOT_HEIGHT } from './MarginPlot';
 import { MonthFigures } from './MonthFigures';
 
-const AXIS_WIDTH = 34;
-/** Fits `−100%`. */
-const WIDE_AXIS_WIDTH = 46;
+const AXIS_WIDTH = 38;
+/** Fits `−100 %`. */
+const WIDE_AXIS_WIDTH = 50;
 const PLOT_INSETS = { top: 10, right: 11, bottom: 22 };
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

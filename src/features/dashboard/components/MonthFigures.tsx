@@ -30,7 +30,7 @@ export function MonthFigures({ month }: { month: Schemas['MonthTotals'] }) {
         </View>
         <Text
           variant="heading"
-          color={Number(totals.marginPct) < 0 ? 'destructive' : 'link'}
+          color={Number(totals.marginPct) < 0 ? 'destructive' : 'info'}
         >
           {formatMarginPercent(totals.marginPct)}
         </Text>

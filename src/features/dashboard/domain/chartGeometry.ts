@@ -1,6 +1,6 @@
 /** Lays out monthly margin percentages as SVG coordinates. A null value is a gap. */
 
-export type Frame = {
+type Frame = {
   left: number;
   top: number;
   right: number;

@@ -5,7 +5,7 @@ import { i18n } from '@/shared/i18n';
 import { formatDate, formatDatePattern } from '@/shared/i18n/format';
 import type { Schemas } from '@/shared/infrastructure/api';
 
-export type DateRange = Schemas['DateRange'];
+type DateRange = Schemas['DateRange'];
 
 export const PERIOD_NAMES = [
   'this_month',

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import type { EntryKind } from '@/features/moneyEntries';
 import { queryKeys } from '@/shared/infrastructure/query';
+import { usePagedList } from '@/shared/infrastructure/query/usePagedList';
 import {
   fetchDashboard,
   fetchPeriodEntries,
@@ -29,11 +30,11 @@ export function useProjectRanking(period: Period) {
 }
 
 export function usePeriodEntries(period: Period, kind: EntryKind | null) {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [...queryKeys.dashboard.all, 'entries', period, kind],
     queryFn: ({ pageParam }) => fetchPeriodEntries(period, kind, pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
   });
+  return usePagedList(query);
 }

@@ -9,7 +9,7 @@ import {
 } from '@/shared/ports';
 import type { FormMedia, Media, MediaKind } from '../types';
 
-export type CameraProblem = 'denied' | 'blocked' | 'unavailable';
+type CameraProblem = 'denied' | 'blocked' | 'unavailable';
 
 type Options = {
   kind: MediaKind;

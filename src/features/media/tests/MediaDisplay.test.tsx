@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { Button } from '@/shared/ui';
 import { renderScreen } from '@/testing';
 import { createMemoryServices } from '@/testing/memoryServices';
-import { type Media, MediaGrid, MediaImage, MediaViewer } from '..';
+import { MediaGrid, MediaImage, MediaViewer } from '..';
+import type { Media } from '../types';
 import { buildMedia } from './factories';
 
 const VIDEO = buildMedia('video', { type: 'video', durationSeconds: 12 });

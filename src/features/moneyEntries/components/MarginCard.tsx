@@ -41,7 +41,8 @@ export function MarginCard({
   );
   return (
     <View className="rounded-2xl bg-primary px-5 py-4">
-      <View className="flex-row items-center justify-between gap-2">
+      {/* In front, since the touch target of `action` overlaps the figures. */}
+      <View className="z-10 flex-row items-center justify-between gap-2">
         <Text variant="overline" color="on-primary" className="shrink">
           {title}
         </Text>

@@ -2,23 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompany } from '@/features/companies';
 import { useProjects } from '@/features/projects';
-import { findInList, type QueryState } from '@/shared/infrastructure/query';
+import { FormFallback } from '@/shared/forms/FormFallback';
+import { findInList } from '@/shared/infrastructure/query';
 import type { ScreenProps } from '@/shared/navigation';
-import { Header, QueryView, Screen } from '@/shared/ui';
 import { EntryForm } from '../components/EntryForm';
 import { STANDARD_VAT_PCT } from '../domain/vat';
 import type { EntryFormOptions } from '../hooks/useEntryForm';
 import { useMoneyEntries } from '../hooks/useMoneyEntries';
-
-type FallbackProps = { title: string; query: QueryState<unknown> };
-
-function FormFallback({ title, query }: FallbackProps) {
-  return (
-    <Screen header={<Header isModal title={title} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
-}
 
 type StoredEntryProps = EntryFormOptions & {
   projectId: string;

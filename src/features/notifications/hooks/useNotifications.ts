@@ -2,18 +2,19 @@ import { StackActions } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '@/shared/infrastructure/api';
 import { queryKeys } from '@/shared/infrastructure/query';
+import { usePagedList } from '@/shared/infrastructure/query/usePagedList';
 import { useStackNavigation } from '@/shared/navigation';
 import { getSubjectRoute, type NotificationLink } from '../subjects';
 
 export function useNotifications() {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [...queryKeys.notifications.all, 'pages'],
     queryFn: ({ pageParam }) =>
       api.get('/notifications', { query: { cursor: pageParam } }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
   });
+  return usePagedList(query);
 }
 
 export function useUnreadNotificationCount(): number {

@@ -15,6 +15,7 @@ import {
   TabHeader,
   Text,
 } from '@/shared/ui';
+import { LoadMoreButton } from '@/shared/ui/LoadMoreButton';
 import { NotificationRow } from '../components/NotificationRow';
 import {
   useMarkAllRead,
@@ -70,16 +71,6 @@ export function ActivityScreen() {
       }
     />
   );
-  const loadOlder = () => query.fetchNextPage({ cancelRefetch: false });
-  const olderButton = (
-    <Button
-      variant="link"
-      label={t('notifications.older')}
-      isLoading={query.isFetchingNextPage}
-      needsConnection
-      onPress={loadOlder}
-    />
-  );
 
   return (
     <Screen header={header}>
@@ -95,7 +86,9 @@ export function ActivityScreen() {
               />
             )}
             header={notifications.length > 0 && <UnreadSummary />}
-            footer={query.hasNextPage && olderButton}
+            footer={
+              <LoadMoreButton list={query} label={t('notifications.older')} />
+            }
             empty={
               <EmptyState
                 icon={Bell}
@@ -106,7 +99,7 @@ export function ActivityScreen() {
               />
             }
             onRefresh={query.refetch}
-            onEndReached={() => query.hasNextPage && void loadOlder()}
+            onEndReached={query.loadNextPage}
           />
         )}
       </QueryView>

@@ -2,6 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/shared/infrastructure/query';
 import { useCurrentUser } from '@/shared/infrastructure/session';
+import { useStackNavigation } from '@/shared/navigation';
 import {
   ConnectionHint,
   Header,
@@ -23,10 +24,19 @@ import { usePermission } from '../hooks/usePermission';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
-  const { email, isEmailConfirmed } = useCurrentUser();
+  const navigation = useStackNavigation();
+  const { role, email, isEmailConfirmed } = useCurrentUser();
   const isOnline = useIsOnline();
   const permission = usePermission();
   const { query, changePreference } = useNotificationPreferences();
+
+  function openAccountSettings() {
+    if (role === 'client') {
+      navigation.popTo('Home', { screen: 'SettingsTab' });
+    } else {
+      navigation.popTo('Settings');
+    }
+  }
 
   const renderPushSwitch = (preference: Preference) => (
     <SwitchRow
@@ -80,6 +90,7 @@ export function NotificationSettingsScreen() {
               <Notice
                 tone="warning"
                 message={t('notifications.settings.unconfirmed', { email })}
+                onPress={openAccountSettings}
               />
             )}
             <RowGroup>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,13 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '@/shared/i18n/format';
 import { useIsPendingCreation } from '@/shared/infrastructure/queue';
 import { useStackNavigation } from '@/shared/navigation';
-import {
-  ActionSheet,
-  type SheetAction,
-  showToast,
-  useConfirm,
-} from '@/shared/ui';
-import { changeProjectStatus, type Project, type StatusAction } from '../api';
+import { ActionSheet, type SheetAction } from '@/shared/ui';
+import { type Project, type StatusAction } from '../api';
+import { useProjectStatusChange } from '../hooks/useProjectStatusChange';
 import { isProjectOpen } from '../searchProjects';
 
 const STATUS_ACTION_STYLES = {
@@ -26,30 +21,8 @@ const STATUS_ACTION_STYLES = {
 
 function useStatusActions(project: Project): SheetAction[] {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const isProjectPending = useIsPendingCreation(project.id);
-  const { mutate } = useMutation({
-    mutationFn: (action: StatusAction) =>
-      changeProjectStatus(project.id, action),
-    meta: { changes: 'projects' },
-    onSuccess: (_project, action) =>
-      showToast(t(`projects.actions.${action}.done`)),
-  });
-
-  async function runAction(action: StatusAction) {
-    const isConfirmed =
-      action === 'reopen' ||
-      (await confirm({
-        title: t(`projects.actions.${action}.question`),
-        message: t(`projects.actions.${action}.message`),
-        confirmLabel: t(`projects.actions.${action}.label`),
-        cancelLabel: t('projects.actions.keepOpen'),
-        isDestructive: action === 'cancel',
-      }));
-    if (isConfirmed) {
-      mutate(action);
-    }
-  }
+  const { changeStatus } = useProjectStatusChange(project.id);
 
   const actions: StatusAction[] = isProjectOpen(project)
     ? ['finish', 'cancel']
@@ -59,7 +32,7 @@ function useStatusActions(project: Project): SheetAction[] {
     title: t(`projects.actions.${action}.label`),
     needsConnection: true,
     isDisabled: isProjectPending,
-    onPress: () => runAction(action),
+    onPress: () => changeStatus(action),
   }));
 }
 

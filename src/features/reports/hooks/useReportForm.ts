@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { type FormMedia, usePrepareMedia } from '@/features/media';
-import type { Project } from '@/features/projects';
+import { isProjectOpen, type Project } from '@/features/projects';
 import {
   createTextSchema,
   LONG_TEXT_MAX_LENGTH,
@@ -48,10 +48,16 @@ type Options = {
   onQueued: (report: Report) => void;
 };
 
+/** A report notifies the client, so a project is preselected only if no other is open. */
+function getOnlyOpenProjectId(projects: Project[]): string {
+  const [project, otherProject] = projects.filter(isProjectOpen);
+  return project && !otherProject ? project.id : '';
+}
+
 export function useReportForm({
-  projectId = '',
-  reportId,
   projects,
+  projectId = getOnlyOpenProjectId(projects),
+  reportId,
   onQueued,
 }: Options) {
   const queue = useWriteQueue();

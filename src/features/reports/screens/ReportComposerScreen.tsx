@@ -9,8 +9,9 @@ import {
   useProjects,
 } from '@/features/projects';
 import { FormScreen, FormTextField } from '@/shared/forms';
+import { FormFallback } from '@/shared/forms/FormFallback';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
-import { Header, Notice, PickerField, QueryView, Screen } from '@/shared/ui';
+import { Notice, PickerField } from '@/shared/ui';
 import { ProgressField } from '../components/ProgressField';
 import { MAX_MEDIA_COUNT, useReportForm } from '../hooks/useReportForm';
 
@@ -112,8 +113,6 @@ export function ReportComposerScreen({ route }: Props) {
   return query.data ? (
     <ReportForm route={route} projects={query.data} />
   ) : (
-    <Screen header={<Header isModal title={t('reports.new')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <FormFallback title={t('reports.new')} query={query} />
   );
 }

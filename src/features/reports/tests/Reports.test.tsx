@@ -154,8 +154,19 @@ describe('the composer', () => {
     expect(await screen.findByText(/from 0 to 100/)).toBeOnTheScreen();
   });
 
-  test('starts from the progress of the project that is chosen', async () => {
+  test('preselects the only open project', async () => {
     await renderComposer();
+
+    expect(
+      screen.getByRole('button', { name: 'Project: Ruzafa flat' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('starts from the progress of the project that is chosen', async () => {
+    const otherProject = { ...PROJECT, id: 'p2', name: 'Patraix kitchen' };
+    await renderComposer({
+      'GET /projects': createPage([otherProject, PROJECT]),
+    });
 
     await pressButton('Project: Choose');
     fireEvent.press(await screen.findByText('Ruzafa flat'));

@@ -20,6 +20,10 @@ export const contracts = {
   newChangeOrderCaption: 'An extra or a deduction',
   projectCancelled:
     'This project is cancelled, so unpaid milestones are no longer owed.',
+  paidInFull: {
+    title: 'Paid in full',
+    caption: 'Nothing is owed on this contract.',
+  },
   states: {
     pending: 'Pending',
     requested: 'Requested',

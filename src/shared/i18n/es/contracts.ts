@@ -21,6 +21,10 @@ export const contracts: typeof english = {
   newChangeOrderCaption: 'Un extra o una deducción',
   projectCancelled:
     'Esta obra está cancelada: los hitos sin pagar ya no se deben.',
+  paidInFull: {
+    title: 'Todo pagado',
+    caption: 'No queda nada pendiente en este contrato.',
+  },
   states: {
     pending: 'Pendiente',
     requested: 'Solicitado',
