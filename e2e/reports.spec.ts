@@ -1,9 +1,12 @@
-import { Account, type Schemas } from './support/Account';
+import { Account } from './support/Account';
 import { createSharedProject } from './support/factories';
 import type { Phone } from './support/Phone';
 import {
   breakUploads,
+  chooseFile,
   corruptUploads,
+  downloadDemoVideo,
+  listReports,
   openComposer,
   publishReport,
   takePhotos,
@@ -11,11 +14,6 @@ import {
 import { expect, test } from './support/test';
 
 const TEXT = 'Bathroom walls are tiled.';
-
-async function listReports(account: Account, projectId: string) {
-  const path = `/projects/${projectId}/reports`;
-  return (await account.get<Schemas['ReportPage']>(path)).items;
-}
 
 /** Answers the gallery that `buttonName` opens with a blank picture of `size`. */
 async function pickFromGallery(
@@ -28,11 +26,7 @@ async function pickFromGallery(
       Object.assign(document.createElement('canvas'), canvasSize).toDataURL(),
     size,
   );
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton(buttonName);
-  await (
-    await chooser
-  ).setFiles({
+  await chooseFile(phone, buttonName, {
     name: 'wall.png',
     mimeType: 'image/png',
     buffer: Buffer.from(dataUrl.split(',')[1] ?? '', 'base64'),
@@ -169,6 +163,31 @@ test('a large gallery photo is stored with a 2048 px long edge', async ({
     .toMatchObject([{ media: [{ width: 2048, height: 1536 }] }]);
 });
 
+test("a gallery video is uploaded, and plays on the client's phone", async ({
+  openApp,
+}) => {
+  const { contractor, client, project } = await createSharedProject();
+  const phone = await openApp(contractor);
+  await openComposer(phone);
+
+  await chooseFile(phone, 'Gallery', await downloadDemoVideo());
+  await expect(phone.getButton('Remove video 1')).toBeVisible();
+  await phone.tapButton('Publish report');
+
+  await expect
+    .poll(() => listReports(contractor, project.id))
+    .toMatchObject([
+      { media: [{ type: 'video', thumbnailUrl: expect.any(String) }] },
+    ]);
+  const clientPhone = await openApp(client);
+  await clientPhone.openClientProject('Ruzafa flat', 'reports');
+  await clientPhone.tapButton('Video 1 of 1');
+  const video = clientPhone.page.locator('video');
+  await expect
+    .poll(() => video.evaluate((item: HTMLVideoElement) => item.currentTime))
+    .toBeGreaterThan(0);
+});
+
 test('dragging the slider sets the progress', async ({ openApp }) => {
   const phone = await openApp((await createSharedProject()).contractor);
   await openComposer(phone);
@@ -208,14 +227,5 @@ test.describe('the viewer', () => {
 
     await expect.poll(async () => (await getBox())?.x).toBeLessThan(startX);
     await expect(phone.getText('1 of 3')).toBeVisible();
-  });
-
-  test('plays a video', async () => {
-    await phone.tapButton('Video 1 of 5');
-
-    const video = phone.page.locator('video');
-    await expect
-      .poll(() => video.evaluate((item: HTMLVideoElement) => item.currentTime))
-      .toBeGreaterThan(0);
   });
 });

@@ -1,7 +1,44 @@
 import { expect } from '@playwright/test';
+import { Account, type Schemas } from './Account';
 import type { Phone } from './Phone';
 
 const STORAGE_URLS = '**/dev/storage/*';
+
+export async function listReports(account: Account, projectId: string) {
+  const path = `/projects/${projectId}/reports`;
+  return (await account.get<Schemas['ReportPage']>(path)).items;
+}
+
+type ChosenFile = { name: string; mimeType: string; buffer: Buffer };
+
+/** The first video among the demo client's reports. */
+export async function downloadDemoVideo(): Promise<ChosenFile> {
+  const client = await Account.signInToDemo('client');
+  const { items } = await client.get<{ items: { id: string }[] }>(
+    '/portal/projects',
+  );
+  const reports = await Promise.all(
+    items.map(({ id }) => listReports(client, id)),
+  );
+  const video = reports
+    .flat()
+    .flatMap(report => report.media)
+    .find(media => media.type === 'video');
+  const response = await fetch(String(video?.url));
+  const buffer = Buffer.from(await response.arrayBuffer());
+  return { name: 'site.mp4', mimeType: 'video/mp4', buffer };
+}
+
+/** Answers the gallery that `buttonName` opens with `file`. */
+export async function chooseFile(
+  phone: Phone,
+  buttonName: string,
+  file: ChosenFile,
+) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tapButton(buttonName);
+  await (await chooser).setFiles(file);
+}
 
 export async function openComposer(phone: Phone) {
   await phone.openProject('Ruzafa flat', 'reports');
