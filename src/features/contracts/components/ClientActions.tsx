@@ -8,16 +8,32 @@ import { hasAction, hasOpenMandate } from '../domain/milestones';
 import { useContractMutation } from '../hooks/useContractMutation';
 import { DisputeSheet } from './DisputeSheet';
 
-type Props = { contract: Contract; milestone: Milestone; isCompact?: boolean };
+type Props = {
+  contract: Contract;
+  milestone: Milestone;
+  isCompact?: boolean;
+  /** Called after an approval that leads to no debit. */
+  onTransferDue?: () => void;
+};
 
 /** "Dispute" and "Approve". Asks first if the approval leads to a debit. */
-export function ClientActions({ contract, milestone, isCompact }: Props) {
+export function ClientActions({
+  contract,
+  milestone,
+  isCompact,
+  onTransferDue,
+}: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [isDisputing, setIsDisputing] = useState(false);
   const willDebit = hasOpenMandate(contract);
   const approve = useContractMutation(
-    approveMilestone,
+    async () => {
+      await approveMilestone(milestone);
+      if (!willDebit) {
+        onTransferDue?.();
+      }
+    },
     t(
       willDebit
         ? 'contracts.approval.doneWithDebit'
@@ -38,7 +54,7 @@ export function ClientActions({ contract, milestone, isCompact }: Props) {
       confirmLabel: t('contracts.approval.confirm', { amount }),
     };
     if (!willDebit || (await confirm(question))) {
-      approve.mutate(milestone);
+      approve.mutate();
     }
   }
 

@@ -14,6 +14,8 @@ type Props = { projectId: string; milestoneId: string };
 export function MilestoneApprovalCard({ projectId, milestoneId }: Props) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const openMilestone = () =>
+    navigation.navigate('Milestone', { projectId, milestoneId });
   return (
     <QueryView
       query={useContract(projectId)}
@@ -38,15 +40,14 @@ export function MilestoneApprovalCard({ projectId, milestoneId }: Props) {
               trailing={
                 <Text variant="label">{formatMoney(milestone.balance)}</Text>
               }
-              onPress={() =>
-                navigation.navigate('Milestone', { projectId, milestoneId })
-              }
+              onPress={openMilestone}
             />
             <View className="gap-2.5 px-4 pb-4">
               <ClientActions
                 contract={contract}
                 milestone={milestone}
                 isCompact
+                onTransferDue={openMilestone}
               />
             </View>
           </Card>
