@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { createProject, registerContractor } from '../support/factories';
 import {
   addEntry,
@@ -59,6 +60,23 @@ async function addExpenseOffline(phone: Phone) {
   await addEntry(phone, 'expense', '186.34');
 }
 
+/** Clears the cache, so that the Dashboard depends on what `handleRoute` answers. */
+async function restartWithDashboardRoute(
+  phone: Phone,
+  handleRoute: (route: Route) => unknown,
+) {
+  await phone.page.route('**/api/v1/dashboard?*', handleRoute);
+  await phone.page.addInitScript(() => {
+    for (const key of Object.keys(localStorage).filter(name =>
+      name.includes('cache'),
+    )) {
+      localStorage.removeItem(key);
+    }
+  });
+  await phone.restart();
+  await phone.getButton(phone.t('dashboard.quickActions.title')).waitFor();
+}
+
 async function openExpenseForm(phone: Phone) {
   await openQuickActions(phone);
   await phone.tapText(phone.t('dashboard.quickActions.expense'));
@@ -104,6 +122,17 @@ export const moneyScenes: Scene[] = [
     name: 'dashboard-empty',
     account: registerContractor,
     open: stayOnDashboard,
+  },
+  {
+    name: 'dashboard-loading',
+    account: registerContractor,
+    isLoading: true,
+    open: phone => restartWithDashboardRoute(phone, () => {}),
+  },
+  {
+    name: 'dashboard-error',
+    account: registerContractor,
+    open: phone => restartWithDashboardRoute(phone, route => route.abort()),
   },
   {
     name: 'dashboard-no-entries',
