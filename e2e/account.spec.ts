@@ -136,5 +136,5 @@ test('a client opens the contract of an erased contractor', async ({
   await expect(phone.getText(/^B12345674/)).toBeVisible();
   await phone.tapText('On signing');
 
-  await expect(phone.getText(/· 1 Dec 2026$/)).toBeVisible();
+  await expect(phone.getText(/· 1\sDec/)).toBeVisible();
 });

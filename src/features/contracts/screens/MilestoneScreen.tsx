@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/shared/navigation';
 import { EmptyState, Header, Screen } from '@/shared/ui';
-import { type Contract, type Milestone } from '../api';
+import type { Contract } from '../api';
 import { ContractQueryView } from '../components/ContractQueryView';
 import { MilestoneCard } from '../components/MilestoneCard';
 import { MilestoneFooter } from '../components/MilestoneFooter';
