@@ -102,7 +102,7 @@ def test_a_failed_rendering_is_reported_and_can_be_retried(contractor, sent_budg
 def test_the_purge_deletes_only_draft_pdfs_even_of_a_deleted_draft(contractor, sent_budget):
     draft = create_budget(sent_budget.project)
     request_pdf(contractor, sent_budget)
-    draft_key = db.session.get(BudgetPdf, request_pdf(contractor, draft).json["id"]).key
+    draft_key = db.session.get(BudgetPdf, request_pdf(contractor, draft).json["id"]).storage_key
     contractor.delete(f"/budgets/{draft.id}")
 
     with time_machine.travel(get_current_time() + timedelta(hours=2)):

@@ -8,7 +8,6 @@ from flask_babel import gettext as _
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from plomada.account.exports import delete_data_exports
 from plomada.account.models import DataExport, PendingAnonymization
 from plomada.auth.models import User
 from plomada.budget_pdfs.models import BudgetPdf
@@ -17,8 +16,7 @@ from plomada.clients.models import Client
 from plomada.companies.models import Company
 from plomada.contracts.models import Mandate, MilestoneEvent
 from plomada.core.database import db
-from plomada.core.tasks import enqueue_task
-from plomada.media.tasks import delete_stored_objects
+from plomada.core.generated_files import delete_generated_files
 from plomada.money_entries.models import MoneyExport
 from plomada.notifications.models import Notification
 from plomada.projects.models import Project, ProjectMember
@@ -28,20 +26,14 @@ def _delete_copies(project_ids: list[uuid.UUID]) -> None:
     """Delete the notifications and generated files that may repeat a client's name or words."""
     db.session.execute(delete(Notification).where(Notification.project_id.in_(project_ids)))
 
-    pdfs = select(BudgetPdf).join(Budget).where(Budget.project_id.in_(project_ids))
-    for pdf in db.session.scalars(pdfs).all():
-        enqueue_task(delete_stored_objects, pdf.key)
-        db.session.delete(pdf)
+    delete_generated_files(select(BudgetPdf).join(Budget).where(Budget.project_id.in_(project_ids)))
 
     company_ids = select(Project.company_id).where(Project.id.in_(project_ids))
-    money_exports = select(MoneyExport).where(MoneyExport.company_id.in_(company_ids))
-    for export in db.session.scalars(money_exports).all():
-        enqueue_task(delete_stored_objects, export.storage_key)
-        db.session.delete(export)
+    delete_generated_files(select(MoneyExport).where(MoneyExport.company_id.in_(company_ids)))
 
     party_ids = select(Company.owner_id).where(Company.id.in_(company_ids))
     member_ids = select(ProjectMember.user_id).where(ProjectMember.project_id.in_(project_ids))
-    delete_data_exports(
+    delete_generated_files(
         select(DataExport).where(DataExport.user_id.in_(party_ids.union(member_ids)))
     )
 

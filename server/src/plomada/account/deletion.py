@@ -7,7 +7,6 @@ from sqlalchemy import delete, func, select
 
 from plomada.account.anonymization import anonymize_pending_clients, remove_client_traces
 from plomada.account.credentials import check_current_password
-from plomada.account.exports import delete_data_exports
 from plomada.account.models import DataExport
 from plomada.account.retention import (
     retain_contracts,
@@ -21,9 +20,10 @@ from plomada.auth.sessions import revoke_all_sessions
 from plomada.contracts.collection import has_collections_in_flight
 from plomada.contracts.mandates import cancel_user_mandates
 from plomada.core.database import db, get_current_time
+from plomada.core.generated_files import delete_generated_files
 from plomada.core.realtime import emit_to_project
+from plomada.core.storage_tasks import delete_stored_objects
 from plomada.core.tasks import enqueue_task
-from plomada.media.tasks import delete_stored_objects
 from plomada.projects.access import select_visible_project_ids
 from plomada.projects.models import Invite, Project
 from plomada.services import get_settings
@@ -73,7 +73,7 @@ def _anonymize_operator(operator: User) -> None:
     operator.password_hash = hash_password(secrets.token_urlsafe())
     operator.deletion_requested_at = None
     db.session.execute(delete(EmailCode).where(EmailCode.user_id == operator.id))
-    delete_data_exports(select(DataExport).where(DataExport.user_id == operator.id))
+    delete_generated_files(select(DataExport).where(DataExport.user_id == operator.id))
 
 
 def erase_user(user: User) -> None:

@@ -1,6 +1,5 @@
 import uuid
 from datetime import datetime
-from enum import StrEnum
 from typing import Any
 
 from sqlalchemy import Column, ForeignKey, Table
@@ -9,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plomada.auth.models import User
 from plomada.core.database import Base, CreationTime, PrimaryKey
+from plomada.core.generated_files import GeneratedFile
 
 retained_contract_readers = Table(
     "retained_contract_readers",
@@ -41,26 +41,23 @@ class PendingAnonymization(Base):
     )
 
 
-class DataExportState(StrEnum):
-    PENDING = "pending"
-    READY = "ready"
-    FAILED = "failed"
-
-
-class DataExport(Base):
+class DataExport(GeneratedFile):
     """A ZIP file of everything that a user has in Plomada, written by a worker."""
 
     __tablename__ = "data_exports"
 
-    id: Mapped[PrimaryKey]
+    content_type = "application/zip"
+
     user_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
-    state: Mapped[DataExportState] = mapped_column(default=DataExportState.PENDING)
-    created_at: Mapped[CreationTime]
 
     user: Mapped[User] = relationship()
 
     @property
-    def key(self) -> str:
+    def storage_key(self) -> str:
         return f"users/{self.user_id}/data-exports/{self.id}.zip"
+
+    @property
+    def file_name(self) -> str:
+        return f"plomada_data_{self.created_at.date()}.zip"

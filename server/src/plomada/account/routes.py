@@ -65,14 +65,14 @@ def create_data_export() -> DataExportResponse:
     """Start packing the caller's data into a ZIP file."""
     export = exports.create_data_export(get_current_user())
     enqueue_task(build_data_export, export.id)
-    return exports.describe_data_export(export)
+    return DataExportResponse.model_validate(export)
 
 
 @blueprint.get("/account/exports/<uuid:export_id>")
 @endpoint(*Role)
 def get_data_export(export_id: uuid.UUID) -> DataExportResponse:
     """Get an export's state, and its download URL once it is ready."""
-    return exports.describe_data_export(exports.get_data_export(get_current_user(), export_id))
+    return DataExportResponse.model_validate(exports.get_data_export(get_current_user(), export_id))
 
 
 @blueprint.get("/account/deletion-terms")

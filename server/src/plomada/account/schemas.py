@@ -1,10 +1,10 @@
 import uuid
 from datetime import datetime
 
-from plomada.account.models import DataExportState
 from plomada.auth.schemas import NewPassword, Password
 from plomada.contracts.snapshots import ContractSnapshot
 from plomada.core.fields import Email, Name, Phone
+from plomada.core.generated_files import GeneratedFileResponse
 from plomada.core.schemas import RequestSchema, ResponseSchema
 
 
@@ -42,8 +42,5 @@ class RetainedContractResponse(ResponseSchema):
     expires_at: datetime
 
 
-class DataExportResponse(ResponseSchema):
-    id: uuid.UUID
-    state: DataExportState
-    file_name: str
-    url: str | None
+class DataExportResponse(GeneratedFileResponse):
+    """A ZIP file of the caller's data. `url` is null until `state` is `ready`."""

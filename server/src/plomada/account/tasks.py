@@ -5,11 +5,15 @@ from celery import shared_task
 from sqlalchemy import delete, select
 
 from plomada.account.anonymization import anonymize_pending_clients
+from plomada.account.archive import write_archive
 from plomada.account.deletion import erase_user, is_ready_for_erasure
-from plomada.account.exports import delete_data_exports, store_data_export
-from plomada.account.models import DataExport, DataExportState, RetainedContract
+from plomada.account.models import DataExport, RetainedContract
 from plomada.auth.models import User
 from plomada.core.database import db, get_current_time
+from plomada.core.generated_files import (
+    delete_generated_files,
+    generate_file,
+)
 from plomada.core.tasks import enqueue_task, periodic_task
 
 DATA_EXPORT_LIFETIME = timedelta(days=1)
@@ -39,13 +43,10 @@ def purge_retained_contracts() -> None:
 
 @shared_task
 def build_data_export(export_id: str) -> None:
-    # The lock makes a concurrent erasure wait, so that it also deletes this file.
-    export = db.session.get(DataExport, uuid.UUID(export_id), with_for_update=True)
-    if export is not None and export.state is DataExportState.PENDING:
-        store_data_export(export)
+    generate_file(DataExport, export_id, lambda export, file: write_archive(export.user, file))
 
 
 @periodic_task(timedelta(hours=1))
 def purge_data_exports() -> None:
     is_expired = DataExport.created_at < get_current_time() - DATA_EXPORT_LIFETIME
-    delete_data_exports(select(DataExport).where(is_expired))
+    delete_generated_files(select(DataExport).where(is_expired))

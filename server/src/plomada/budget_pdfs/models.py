@@ -1,21 +1,14 @@
 import uuid
-from enum import StrEnum
 
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plomada.budgets.models import Budget
-from plomada.core.database import Base, CreationTime, PrimaryKey
+from plomada.core.generated_files import GeneratedFile
 from plomada.core.localization import Language
 
 
-class BudgetPdfState(StrEnum):
-    PENDING = "pending"
-    READY = "ready"
-    FAILED = "failed"
-
-
-class BudgetPdf(Base):
+class BudgetPdf(GeneratedFile):
     """One rendering of a budget. A sent budget has at most one per language and price option."""
 
     __tablename__ = "budget_pdfs"
@@ -30,7 +23,8 @@ class BudgetPdf(Base):
         ),
     )
 
-    id: Mapped[PrimaryKey]
+    content_type = "application/pdf"
+
     owner_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
@@ -42,12 +36,10 @@ class BudgetPdf(Base):
     has_line_prices: Mapped[bool]
     # Whether the budget was a draft when this rendering was requested.
     is_draft: Mapped[bool]
-    state: Mapped[BudgetPdfState] = mapped_column(default=BudgetPdfState.PENDING)
     file_name: Mapped[str]
-    created_at: Mapped[CreationTime]
 
     budget: Mapped[Budget | None] = relationship()
 
     @property
-    def key(self) -> str:
+    def storage_key(self) -> str:
         return f"users/{self.owner_id}/budget-pdfs/{self.id}.pdf"

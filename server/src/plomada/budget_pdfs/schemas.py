@@ -1,8 +1,6 @@
-import uuid
-
-from plomada.budget_pdfs.models import BudgetPdfState
+from plomada.core.generated_files import GeneratedFileResponse
 from plomada.core.localization import Language
-from plomada.core.schemas import RequestSchema, ResponseSchema
+from plomada.core.schemas import RequestSchema
 
 
 class BudgetPdfRequest(RequestSchema):
@@ -10,10 +8,5 @@ class BudgetPdfRequest(RequestSchema):
     has_line_prices: bool = True
 
 
-class BudgetPdfResponse(ResponseSchema):
-    """`url` is a short-lived signed URL, and null until `state` is `ready`."""
-
-    id: uuid.UUID
-    state: BudgetPdfState
-    file_name: str
-    url: str | None
+class BudgetPdfResponse(GeneratedFileResponse):
+    """One rendering of a budget. `url` is null until `state` is `ready`."""

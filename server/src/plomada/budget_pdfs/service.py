@@ -5,12 +5,13 @@ from sqlalchemy import Select, select
 
 from plomada.auth.models import Role, User
 from plomada.budget_pdfs.document import build_file_name
-from plomada.budget_pdfs.models import BudgetPdf, BudgetPdfState
+from plomada.budget_pdfs.models import BudgetPdf
 from plomada.budget_pdfs.schemas import BudgetPdfRequest
 from plomada.budget_pdfs.tasks import render_budget_pdf
 from plomada.budgets.access import lock_budget, select_visible_budgets
 from plomada.budgets.models import Budget, BudgetState
 from plomada.core.database import db, get_one
+from plomada.core.generated_files import FileState
 from plomada.core.tasks import enqueue_task
 
 
@@ -45,7 +46,7 @@ def request_pdf(user: User, budget_id: uuid.UUID, request: BudgetPdfRequest) -> 
     stored_pdf = (
         _select_visible_pdfs(user, budget_id)
         .filter_by(is_draft=False, **request.model_dump())
-        .where(BudgetPdf.state != BudgetPdfState.FAILED)
+        .where(BudgetPdf.state != FileState.FAILED)
     )
     if pdf := db.session.scalar(stored_pdf):
         return pdf

@@ -12,9 +12,8 @@ from plomada.catalogue_imports.errors import UnreadableFileError
 from plomada.catalogue_imports.models import CatalogueImport, ImportState
 from plomada.catalogue_imports.staging import stage_file
 from plomada.core.database import db, get_current_time
-from plomada.core.storage import StorageUnavailableError
+from plomada.core.storage_tasks import delete_stored_objects
 from plomada.core.tasks import enqueue_task, periodic_task
-from plomada.services import get_services
 
 ABANDONED_AFTER = timedelta(days=7)
 
@@ -54,13 +53,8 @@ def apply_import(import_id: str) -> None:
     _run_step(import_id, ImportState.APPLYING, apply_staged_rows)
 
 
-@shared_task(autoretry_for=(StorageUnavailableError,), retry_backoff=True, max_retries=12)
-def delete_import_file(storage_key: str) -> None:
-    get_services().storage.delete_objects(storage_key)
-
-
 def delete_import(job: CatalogueImport) -> None:
-    enqueue_task(delete_import_file, job.storage_key)
+    enqueue_task(delete_stored_objects, job.storage_key)
     db.session.delete(job)
 
 

@@ -12,11 +12,11 @@ from sqlalchemy import Select, select
 from plomada.auth.models import User
 from plomada.core.database import db
 from plomada.core.errors import InvalidInputError
+from plomada.core.storage_tasks import delete_stored_objects
 from plomada.core.tasks import enqueue_task
 from plomada.media.models import Media, MediaPurpose, MediaType
 from plomada.media.objects import open_object, store_thumbnail
 from plomada.media.photos import sanitize_photo
-from plomada.media.tasks import delete_stored_objects
 from plomada.media.videos import sanitize_video
 from plomada.services import get_services
 

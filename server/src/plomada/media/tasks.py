@@ -24,11 +24,6 @@ def create_thumbnail(media_id: str) -> None:
         store_thumbnail(media)
 
 
-@shared_task(autoretry_for=(StorageUnavailableError,), retry_backoff=True, max_retries=None)
-def delete_stored_objects(key_prefix: str) -> None:
-    get_services().storage.delete_objects(key_prefix)
-
-
 @periodic_task(timedelta(minutes=10))
 def purge_expired_uploads() -> None:
     uploads = select(Upload).where(Upload.requested_at < get_current_time() - UPLOAD_RETENTION)

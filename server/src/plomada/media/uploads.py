@@ -9,6 +9,7 @@ from plomada.auth.models import Role, User
 from plomada.core.database import db, get_current_time, get_one_for_update
 from plomada.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from plomada.core.idempotency import find_replayed_record
+from plomada.core.storage_tasks import delete_stored_objects
 from plomada.core.tasks import enqueue_task
 from plomada.media.models import Media, MediaPurpose, MediaType, Upload
 from plomada.media.objects import open_object
@@ -19,7 +20,7 @@ from plomada.media.schemas import (
     UploadTargetResponse,
 )
 from plomada.media.service import create_media, select_own_media
-from plomada.media.tasks import create_thumbnail, delete_stored_objects
+from plomada.media.tasks import create_thumbnail
 from plomada.services import get_services
 
 MEDIA_TYPES = {

@@ -10,12 +10,10 @@ from plomada.core.database import db, get_one
 from plomada.core.errors import InvalidInputError
 from plomada.core.localization import get_request_language
 from plomada.core.tasks import enqueue_task
-from plomada.money_entries.models import MoneyExport, MoneyExportState
+from plomada.money_entries.models import MoneyExport
 from plomada.money_entries.periods import PeriodRequest
-from plomada.money_entries.schemas import MoneyExportResponse
 from plomada.money_entries.service import select_period_entries
 from plomada.money_entries.tasks import build_money_export
-from plomada.services import get_services
 
 
 def start_export(company: Company, request: PeriodRequest) -> MoneyExport:
@@ -36,13 +34,3 @@ def start_export(company: Company, request: PeriodRequest) -> MoneyExport:
 
 def get_export(company: Company, export_id: uuid.UUID) -> MoneyExport:
     return get_one(select(MoneyExport).filter_by(id=export_id, company_id=company.id))
-
-
-def describe_export(export: MoneyExport) -> MoneyExportResponse:
-    is_ready = export.state is MoneyExportState.READY
-    return MoneyExportResponse(
-        id=export.id,
-        state=export.state,
-        file_name=f"plomada_{export.start_date}_{export.end_date}.zip",
-        url=get_services().storage.create_download_url(export.storage_key) if is_ready else None,
-    )

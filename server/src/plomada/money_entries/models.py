@@ -9,6 +9,7 @@ from plomada.companies.models import Company
 from plomada.contracts.models import Milestone
 from plomada.core.arithmetic import ZERO
 from plomada.core.database import Base, CreationTime, MoneyColumn, PrimaryKey
+from plomada.core.generated_files import GeneratedFile
 from plomada.core.localization import Language
 from plomada.media.models import Media
 from plomada.projects.models import Project
@@ -55,29 +56,26 @@ class MoneyEntry(Base):
     receipt: Mapped[Media | None] = relationship()
 
 
-class MoneyExportState(StrEnum):
-    PENDING = "pending"
-    READY = "ready"
-    FAILED = "failed"
-
-
-class MoneyExport(Base):
+class MoneyExport(GeneratedFile):
     """A period's entries and receipts, which a worker packs into a ZIP file."""
 
     __tablename__ = "money_exports"
 
-    id: Mapped[PrimaryKey]
+    content_type = "application/zip"
+
     company_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("companies.id", ondelete="CASCADE"), index=True
     )
     start_date: Mapped[datetime.date]
     end_date: Mapped[datetime.date]
     language: Mapped[Language]
-    state: Mapped[MoneyExportState] = mapped_column(default=MoneyExportState.PENDING)
-    created_at: Mapped[CreationTime]
 
     company: Mapped[Company] = relationship()
 
     @property
     def storage_key(self) -> str:
         return f"users/{self.company.owner_id}/money-exports/{self.id}.zip"
+
+    @property
+    def file_name(self) -> str:
+        return f"plomada_{self.start_date}_{self.end_date}.zip"

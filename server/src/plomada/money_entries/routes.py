@@ -77,11 +77,11 @@ def list_period_entries(query: PeriodEntriesQuery) -> Page[PeriodEntryResponse]:
 @endpoint(Role.CONTRACTOR, status=HTTPStatus.ACCEPTED)
 def create_money_export(json: PeriodRequest) -> MoneyExportResponse:
     """Start packing a period's entries and receipts for the accountant."""
-    return exports.describe_export(exports.start_export(get_current_company(), json))
+    return MoneyExportResponse.model_validate(exports.start_export(get_current_company(), json))
 
 
 @blueprint.get("/money-exports/<uuid:export_id>")
 @endpoint(Role.CONTRACTOR)
 def get_money_export(export_id: uuid.UUID) -> MoneyExportResponse:
     """Get an export's state, and its download URL once it is ready."""
-    return exports.describe_export(exports.get_export(get_current_company(), export_id))
+    return MoneyExportResponse.model_validate(exports.get_export(get_current_company(), export_id))

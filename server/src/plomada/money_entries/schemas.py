@@ -7,10 +7,11 @@ from pydantic import Field, ValidationInfo, field_validator
 
 from plomada.core.arithmetic import ZERO
 from plomada.core.fields import CalendarDate, ShortText, SignedMoney
+from plomada.core.generated_files import GeneratedFileResponse
 from plomada.core.pagination import PageQuery
 from plomada.core.schemas import RequestSchema, ResponseSchema
 from plomada.media.schemas import MediaResponse
-from plomada.money_entries.models import EntryCategory, EntryKind, MoneyExportState
+from plomada.money_entries.models import EntryCategory, EntryKind
 from plomada.money_entries.periods import PeriodRequest
 from plomada.projects.models import ProjectStatus
 
@@ -92,8 +93,5 @@ class CostPlanResponse(ResponseSchema):
     uncosted_line_count: int
 
 
-class MoneyExportResponse(ResponseSchema):
-    id: uuid.UUID
-    state: MoneyExportState
-    file_name: str
-    url: str | None
+class MoneyExportResponse(GeneratedFileResponse):
+    """The accountant's ZIP file. `url` is null until `state` is `ready`."""

@@ -1825,7 +1825,7 @@ export interface components {
         };
         /**
          * BudgetPdfResponse
-         * @description `url` is a short-lived signed URL, and null until `state` is `ready`.
+         * @description One rendering of a budget. `url` is null until `state` is `ready`.
          */
         BudgetPdfResponse: {
             /** Filename */
@@ -1835,15 +1835,10 @@ export interface components {
              * Format: uuid
              */
             id: string;
-            state: components["schemas"]["BudgetPdfState"];
+            state: components["schemas"]["FileState"];
             /** Url */
             url: string | null;
         };
-        /**
-         * BudgetPdfState
-         * @enum {string}
-         */
-        BudgetPdfState: "pending" | "ready" | "failed";
         /** BudgetResponse */
         BudgetResponse: {
             approvalChannel: components["schemas"]["ApprovalChannel"] | null;
@@ -2291,7 +2286,10 @@ export interface components {
             receivables: components["schemas"]["Receivables"];
             totals: components["schemas"]["MoneyTotals"];
         };
-        /** DataExportResponse */
+        /**
+         * DataExportResponse
+         * @description A ZIP file of the caller's data. `url` is null until `state` is `ready`.
+         */
         DataExportResponse: {
             /** Filename */
             fileName: string;
@@ -2300,15 +2298,10 @@ export interface components {
              * Format: uuid
              */
             id: string;
-            state: components["schemas"]["DataExportState"];
+            state: components["schemas"]["FileState"];
             /** Url */
             url: string | null;
         };
-        /**
-         * DataExportState
-         * @enum {string}
-         */
-        DataExportState: "pending" | "ready" | "failed";
         /** DateRange */
         DateRange: {
             /**
@@ -2506,6 +2499,11 @@ export interface components {
             /** Value */
             value: string;
         };
+        /**
+         * FileState
+         * @enum {string}
+         */
+        FileState: "pending" | "ready" | "failed";
         /** HealthResponse */
         HealthResponse: {
             /**
@@ -3162,7 +3160,10 @@ export interface components {
             /** Vatamount */
             vatAmount: string;
         };
-        /** MoneyExportResponse */
+        /**
+         * MoneyExportResponse
+         * @description The accountant's ZIP file. `url` is null until `state` is `ready`.
+         */
         MoneyExportResponse: {
             /** Filename */
             fileName: string;
@@ -3171,15 +3172,10 @@ export interface components {
              * Format: uuid
              */
             id: string;
-            state: components["schemas"]["MoneyExportState"];
+            state: components["schemas"]["FileState"];
             /** Url */
             url: string | null;
         };
-        /**
-         * MoneyExportState
-         * @enum {string}
-         */
-        MoneyExportState: "pending" | "ready" | "failed";
         /**
          * MoneyTotals
          * @description Amounts include VAT unless their name starts with `net`.

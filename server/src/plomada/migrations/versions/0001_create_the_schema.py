@@ -157,13 +157,11 @@ def upgrade() -> None:
     )
     op.create_table(
         "data_exports",
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "state",
-            sa.Enum(
-                "pending", "ready", "failed", name="dataexportstate", native_enum=False, length=32
-            ),
+            sa.Enum("pending", "ready", "failed", name="filestate", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -417,7 +415,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_lessons_course_id"), "lessons", ["course_id"], unique=False)
     op.create_table(
         "money_exports",
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=False),
@@ -426,11 +423,10 @@ def upgrade() -> None:
             sa.Enum("en", "es", name="language", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "state",
-            sa.Enum(
-                "pending", "ready", "failed", name="moneyexportstate", native_enum=False, length=32
-            ),
+            sa.Enum("pending", "ready", "failed", name="filestate", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -909,7 +905,6 @@ def upgrade() -> None:
     )
     op.create_table(
         "budget_pdfs",
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("budget_id", sa.Uuid(), nullable=True),
         sa.Column(
@@ -919,14 +914,13 @@ def upgrade() -> None:
         ),
         sa.Column("has_line_prices", sa.Boolean(), nullable=False),
         sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "state",
-            sa.Enum(
-                "pending", "ready", "failed", name="budgetpdfstate", native_enum=False, length=32
-            ),
+            sa.Enum("pending", "ready", "failed", name="filestate", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["budget_id"],
