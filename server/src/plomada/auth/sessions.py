@@ -2,11 +2,12 @@
 
 import uuid
 from datetime import timedelta
+from functools import cache
 
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete, select, update
+from sqlalchemy import Select, bindparam, delete, select, update
 from sqlalchemy.orm import joinedload
 
 from plomada.auth.models import User, UserSession
@@ -34,6 +35,17 @@ def renew_session(session_id: uuid.UUID) -> str:
     return str(create_access_token(str(session_id)))
 
 
+@cache
+def _select_session_user() -> Select[User]:
+    """Built on first use, since `User.company` resolves only once every model is imported."""
+    return (
+        select(User)
+        .join(UserSession)
+        .where(UserSession.id == bindparam("session_id"))
+        .options(joinedload(User.company))
+    )
+
+
 def authenticate_token(token: str) -> tuple[User, uuid.UUID]:
     """Return the user and session ID of `token`, unless it is invalid, expired or revoked."""
     try:
@@ -41,12 +53,7 @@ def authenticate_token(token: str) -> tuple[User, uuid.UUID]:
     except (PyJWTError, JWTExtendedException) as error:
         raise UnauthorizedError from error
 
-    user = db.session.scalar(
-        select(User)
-        .join(UserSession)
-        .where(UserSession.id == session_id)
-        .options(joinedload(User.company))
-    )
+    user = db.session.scalar(_select_session_user(), {"session_id": session_id})
     # A sign-in that overlaps a deletion request can start a session after the revocation.
     if user is None or user.deletion_requested_at is not None:
         raise UnauthorizedError

@@ -16,6 +16,11 @@ from plomada.projects.models import Project
 
 SUGGESTION_COUNT = 300
 SUGGESTION_BUDGET_COUNT = 100
+PRODUCT_COLUMNS = (
+    Product.image_urls[1].label("image_url"),
+    Product.list_price,
+    Product.discount_pct.label("supplier_discount_pct"),
+)
 
 _budgets = select(
     *Budget.__table__.columns,
@@ -27,9 +32,7 @@ _company_budget = _budgets.join(Project, Project.id == Budget.project_id).where(
 _budget_lines = (
     select(
         *(column for column in BudgetLine.__table__.columns if not column.primary_key),
-        Product.image_urls[1].label("image_url"),
-        Product.list_price,
-        Product.discount_pct.label("supplier_discount_pct"),
+        *PRODUCT_COLUMNS,
     )
     .outerjoin_from(BudgetLine, Product)
     .where(BudgetLine.budget_id == bindparam("budget_id"))
@@ -41,8 +44,11 @@ def select_budget_summaries(project: Project) -> Select[*tuple[Any, ...]]:
     return _budgets.where(Budget.project_id == project.id)
 
 
-def _fetch_lines(budget_id: uuid.UUID) -> list[dict[str, Any]]:
-    result = db.session.execute(_budget_lines, {"budget_id": budget_id})
+def fetch_lines(
+    statement: Select[*tuple[Any, ...]], parameters: dict[str, Any]
+) -> list[dict[str, Any]]:
+    """Return the rows of `statement`, each with its `PRODUCT_COLUMNS` nested under `product`."""
+    result = db.session.execute(statement, parameters)
     column_names = list(result.keys())
     lines = [dict(zip(column_names, row, strict=True)) for row in result.all()]
     for line in lines:
@@ -60,7 +66,8 @@ def fetch_budget(company: Company, budget_id: uuid.UUID) -> BudgetResponse:
     budget = db.session.execute(_company_budget, parameters).mappings().one_or_none()
     if budget is None:
         raise NotFoundError
-    return BudgetResponse.model_validate({**budget, "lines": _fetch_lines(budget_id)})
+    lines = fetch_lines(_budget_lines, {"budget_id": budget_id})
+    return BudgetResponse.model_validate({**budget, "lines": lines})
 
 
 def list_line_suggestions(company: Company) -> list[LineSuggestionResponse]:

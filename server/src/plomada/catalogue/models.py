@@ -2,7 +2,7 @@ import uuid
 from decimal import Decimal
 from typing import TypedDict
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -46,6 +46,15 @@ class Product(Base):
         CheckConstraint("list_price >= 0", "list_price"),
         CheckConstraint("discount_pct BETWEEN 0 AND 100", "discount_pct"),
         Index(None, "category", "id"),
+        # Covers the counts of facets, categories and suppliers.
+        Index(
+            None,
+            "supplier_id",
+            "category",
+            "finish",
+            postgresql_include=["discount_pct"],
+            postgresql_where=text("active"),
+        ),
         Index(None, "search_vector", postgresql_using="gin"),
     )
 

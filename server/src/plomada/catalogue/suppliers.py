@@ -1,7 +1,7 @@
 import uuid
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import ColumnElement, func, select, true, update
 
 from plomada.catalogue.models import Product, Supplier
 from plomada.catalogue.schemas import SupplierRequest, SupplierResponse
@@ -28,15 +28,18 @@ def _lock_catalogue_or_refuse() -> None:
 
 
 def list_suppliers(*conditions: ColumnElement[bool]) -> list[SupplierResponse]:
-    statement = (
+    totals = (
         select(
-            *Supplier.__table__.columns,
-            func.count(Product.id).label("product_count"),
+            func.count().label("product_count"),
             func.max(Product.discount_pct).label("max_discount_pct"),
         )
-        .outerjoin(Product, and_(Product.supplier_id == Supplier.id, Product.active))
+        .where(Product.supplier_id == Supplier.id, Product.active)
+        .lateral()
+    )
+    statement = (
+        select(*Supplier.__table__.columns, totals)
+        .join_from(Supplier, totals, true())
         .where(*conditions)
-        .group_by(Supplier.id)
         .order_by(Supplier.name)
     )
     return [SupplierResponse.model_validate(row) for row in db.session.execute(statement)]

@@ -49,15 +49,13 @@ def _decode_cursor(cursor: str, sort_type: type) -> tuple[object, uuid.UUID]:
         ) from error
 
 
-def fetch_page(
-    page_type: type[Page[ItemT]],
-    statement: Select[*tuple[Any, ...]],
-    query: PageQuery,
-    sort_column: InstrumentedAttribute[Any],
-) -> Page[ItemT]:
-    """Return one page of `statement` in descending order of `sort_column`, a date or a number.
+def fetch_rows(
+    statement: Select[*tuple[Any, ...]], query: PageQuery, sort_column: InstrumentedAttribute[Any]
+) -> tuple[list[Any], str | None]:
+    """Return one page of `statement` in descending order of `sort_column`, and the next cursor.
 
-    `statement` selects either one model, or columns that include `sort_column` and `id`.
+    `statement` selects either one model, or columns that include `id` and `sort_column`, which is
+    a date or a number.
     """
     id_column = sort_column.class_.id
     if query.cursor:
@@ -72,4 +70,15 @@ def fetch_page(
     if len(rows) > query.limit:
         rows.pop()
         next_cursor = _encode_cursor(getattr(rows[-1], sort_column.key), rows[-1].id)
+    return rows, next_cursor
+
+
+def fetch_page(
+    page_type: type[Page[ItemT]],
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    sort_column: InstrumentedAttribute[Any],
+) -> Page[ItemT]:
+    """Like `fetch_rows`, for rows that have every field of the page's items."""
+    rows, next_cursor = fetch_rows(statement, query, sort_column)
     return page_type.model_validate({"items": rows, "next_cursor": next_cursor})

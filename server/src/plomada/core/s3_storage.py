@@ -11,6 +11,7 @@ from botocore.exceptions import BotoCoreError, ClientError
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings
 
+from plomada.core.s3_signing import DownloadUrlSigner
 from plomada.core.storage import StorageUnavailableError
 
 URL_LIFETIME_SECONDS = 3600
@@ -57,6 +58,14 @@ class S3Storage:
             aws_secret_access_key=settings.secret_access_key.get_secret_value(),
             config=CLIENT_CONFIG,
         )
+        # boto3 decides whether the bucket's name goes in the host or in the path.
+        self.download_signer = DownloadUrlSigner(
+            bucket_url=self._sign_url("get_object", Key="key").partition("key?")[0],
+            region=settings.region,
+            access_key_id=settings.access_key_id,
+            secret_access_key=settings.secret_access_key.get_secret_value(),
+            lifetime_seconds=URL_LIFETIME_SECONDS,
+        )
 
     def _sign_url(self, operation: str, **parameters: str | int) -> str:
         return self.client.generate_presigned_url(
@@ -67,7 +76,7 @@ class S3Storage:
         return self._sign_url("put_object", Key=key, ContentType=content_type, ContentLength=size)
 
     def create_download_url(self, key: str) -> str:
-        return self._sign_url("get_object", Key=key)
+        return self.download_signer.sign_url(key)
 
     @_translate_errors()
     def get_object_size(self, key: str) -> int | None:

@@ -46,9 +46,3 @@ class EstimateLine(Base):
     fixed_qty: Mapped[QuantityColumn | None]
     unit_price: Mapped[MoneyColumn]
     unit_cost: Mapped[MoneyColumn | None]
-
-    product: Mapped[Product | None] = relationship()
-
-    @property
-    def supplier_name(self) -> str | None:
-        return self.product.supplier.name if self.product else None

@@ -4,10 +4,9 @@ from decimal import Decimal
 from typing import Annotated, Self
 
 from flask_babel import gettext as _
-from pydantic import Field, field_validator, model_validator
+from pydantic import Field, model_validator
 
 from plomada.budgets.schemas import MAX_LINE_COUNT, BudgetLineProductResponse
-from plomada.catalogue.models import Product
 from plomada.core.fields import Money, Name, Paragraph, PositiveQuantity
 from plomada.core.schemas import RequestSchema, ResponseSchema
 from plomada.core.units import Unit
@@ -54,17 +53,6 @@ class EstimateLineResponse(ResponseSchema):
     unit_price: Decimal
     unit_cost: Decimal | None
     product: BudgetLineProductResponse | None
-
-    @field_validator("product", mode="before")
-    @classmethod
-    def summarize_product(cls, product: object) -> object:
-        if not isinstance(product, Product):
-            return product
-        return BudgetLineProductResponse(
-            image_url=next(iter(product.image_urls), None),
-            list_price=product.list_price,
-            discount_pct=product.discount_pct,
-        )
 
 
 class EstimateResponse(ResponseSchema):

@@ -2,11 +2,10 @@ import uuid
 
 from flask_babel import gettext as _
 from sqlalchemy import Select, delete, func, insert, select
-from sqlalchemy.orm import selectinload
 
 from plomada.catalogue.models import Product
 from plomada.companies.models import Company
-from plomada.core.database import db, get_one, get_one_for_update
+from plomada.core.database import db, get_one_for_update
 from plomada.core.errors import InvalidInputError
 from plomada.core.idempotency import find_replayed_record
 from plomada.estimates.models import Estimate, EstimateLine
@@ -15,17 +14,6 @@ from plomada.estimates.schemas import EstimateLineRequest, EstimateRequest, NewE
 
 def _select_estimates(company: Company) -> Select[Estimate]:
     return select(Estimate).where(Estimate.company_id == company.id)
-
-
-def select_estimates_with_lines(company: Company) -> Select[Estimate]:
-    return _select_estimates(company).options(
-        selectinload(Estimate.lines).joinedload(EstimateLine.product).joinedload(Product.supplier)
-    )
-
-
-def _reload_estimate(company: Company, estimate_id: uuid.UUID) -> Estimate:
-    estimates = select_estimates_with_lines(company).execution_options(populate_existing=True)
-    return get_one(estimates.where(Estimate.id == estimate_id))
 
 
 def _check_products_exist(lines: list[EstimateLineRequest]) -> None:
@@ -48,20 +36,18 @@ def _replace_lines(estimate: Estimate, lines: list[EstimateLineRequest]) -> None
         db.session.execute(insert(EstimateLine).execution_options(render_nulls=True), rows)
 
 
-def create_estimate(company: Company, request: NewEstimateRequest) -> Estimate:
+def create_estimate(company: Company, request: NewEstimateRequest) -> None:
     if not find_replayed_record(_select_estimates(company), request.id):
         estimate = Estimate(id=request.id, company_id=company.id, name=request.name)
         db.session.add(estimate)
         _replace_lines(estimate, request.lines)
-    return _reload_estimate(company, request.id)
 
 
-def update_estimate(company: Company, estimate_id: uuid.UUID, request: EstimateRequest) -> Estimate:
+def update_estimate(company: Company, estimate_id: uuid.UUID, request: EstimateRequest) -> None:
     estimate = get_one_for_update(_select_estimates(company).where(Estimate.id == estimate_id))
     estimate.name = request.name
     estimate.is_example = False
     _replace_lines(estimate, request.lines)
-    return _reload_estimate(company, estimate_id)
 
 
 def delete_estimate(company: Company, estimate_id: uuid.UUID) -> None:

@@ -1,5 +1,7 @@
 """Wires the real services into the application factory."""
 
+import gc
+
 from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -35,4 +37,6 @@ def create_production_app(socket_options: SocketOptions | None = None) -> Flask:
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.proxy_count, x_proto=settings.proxy_count
     )
+    # Otherwise each full collection, which a large response triggers, scans every imported module.
+    gc.freeze()
     return app
