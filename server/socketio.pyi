@@ -1,4 +1,4 @@
-"""The part of python-socketio that the server uses. The package ships no types."""
+"""The part of python-socketio that the server and its benchmark use. The package ships no types."""
 
 from collections.abc import Callable, Iterator, Mapping
 
@@ -22,3 +22,12 @@ class Server:
     def start_background_task(
         self, target: Callable[..., object], *args: object, **kwargs: object
     ) -> object: ...
+
+class Client:
+    connected: bool
+    def __init__(self, *, reconnection: bool, handle_sigint: bool) -> None: ...
+    def on(self, event: str, handler: Callable[..., object]) -> None: ...
+    def connect(
+        self, url: str, *, auth: object, transports: list[str], wait_timeout: float
+    ) -> None: ...
+    def call(self, event: str, data: object, *, timeout: float) -> dict[str, object] | None: ...

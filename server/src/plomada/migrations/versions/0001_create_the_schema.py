@@ -505,6 +505,14 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
     )
+    op.create_index(
+        op.f("ix_products_supplier_id_category_finish"),
+        "products",
+        ["supplier_id", "category", "finish"],
+        unique=False,
+        postgresql_include=["discount_pct"],
+        postgresql_where=sa.text("active"),
+    )
     op.create_index(op.f("ix_products_training_id"), "products", ["training_id"], unique=False)
     op.create_table(
         "estimate_lines",
@@ -1359,6 +1367,12 @@ def downgrade() -> None:
     op.drop_table("lesson_images")
     op.drop_table("estimate_lines")
     op.drop_index(op.f("ix_products_training_id"), table_name="products")
+    op.drop_index(
+        op.f("ix_products_supplier_id_category_finish"),
+        table_name="products",
+        postgresql_include=["discount_pct"],
+        postgresql_where=sa.text("active"),
+    )
     op.drop_index(op.f("ix_products_search_vector"), table_name="products", postgresql_using="gin")
     op.drop_index(op.f("ix_products_category_id"), table_name="products")
     op.drop_table("products")
