@@ -6,6 +6,7 @@ import {
   formatRelativeDay,
   formatUnit,
 } from '@/shared/i18n/format';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import {
   calculateMaterialsSharePct,
   MAX_MATERIALS_SHARE_PCT,
@@ -24,12 +25,6 @@ export function getBudgetName({
   version,
 }: Pick<AnyBudget, 'kind' | 'version'>) {
   return i18n.t(`budgets.name.${kind}`, { version });
-}
-
-export function joinCaption(
-  parts: (string | null | undefined | false)[],
-): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** `8.80 m² × €40.00`, or `2 × €180.00` for pieces, with the line's discount if it has one. */

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ExportPdfSheet } from '@/features/budgetPdfs';
 import { SaveEstimateSheet } from '@/features/estimates';
 import { useProject } from '@/features/projects';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { useIsOnline } from '@/shared/infrastructure/query';
 import {
   needsUser,
@@ -28,7 +29,7 @@ import {
 import { draftResource } from '../api';
 import type { Budget } from '../domain/types';
 import { useCopyAction } from '../hooks/useCopyAction';
-import { getBudgetName, joinCaption } from '../labels';
+import { getBudgetName } from '../labels';
 
 function useSaveState(budgetId: string) {
   const pendingWrite = usePendingWrite(budgetId);

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormChoiceField, FormError, useZodForm } from '@/shared/forms';
 import { formatMoney, formatPercent } from '@/shared/i18n/format';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { Button, IconButton, Sheet } from '@/shared/ui';
 import { lineSchema, toLineFormInput } from '../domain/lineForm';
 import type { NextLine } from '../domain/newLines';
 import type { Budget, BudgetLine } from '../domain/types';
-import { joinCaption } from '../labels';
 import { LineDescriptionField } from './LineDescriptionField';
 import {
   LineAmountSummary,

@@ -3,10 +3,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMarginPercent, formatMoney } from '@/shared/i18n/format';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { Icon, Text, type Tone, TONES } from '@/shared/ui';
 import { calculateProfit } from '../domain/totals';
 import type { BudgetLine } from '../domain/types';
-import { joinCaption } from '../labels';
 
 function getProfitTone(profit: string): Tone {
   if (Number(profit) === 0) {

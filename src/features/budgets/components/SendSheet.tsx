@@ -8,6 +8,7 @@ import {
   useCompany,
 } from '@/features/companies';
 import { useProject } from '@/features/projects';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { needsUser, usePendingWrite } from '@/shared/infrastructure/queue';
 import {
   Button,
@@ -21,7 +22,7 @@ import {
 import { sendBudget } from '../api';
 import type { Budget } from '../domain/types';
 import { useBudgets } from '../hooks/useBudgets';
-import { getBudgetName, joinCaption } from '../labels';
+import { getBudgetName } from '../labels';
 import { AmountSummary } from './AmountSummary';
 
 const REQUIRED_COMPANY_FIELDS = ['taxId', 'address', 'phone', 'terms'] as const;

@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStore } from '@/shared/createStore';
-import { getErrorMessage } from '@/shared/infrastructure/api';
 import { queryKeys } from '@/shared/infrastructure/query';
 import {
   type QueuedWrite,
@@ -11,6 +10,7 @@ import {
   useWriteQueue,
 } from '@/shared/infrastructure/queue';
 import { showToast } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import { draftResource } from '../api';
 import { buildDraft } from '../domain/drafts';
 import type { Budget, BudgetSummary } from '../domain/types';
@@ -67,9 +67,7 @@ export function useConflictRecovery() {
 
   useEffect(() => {
     if (conflict) {
-      recoverDraft(conflict).catch(error =>
-        showToast(getErrorMessage(error), { isError: true }),
-      );
+      recoverDraft(conflict).catch(showErrorToast);
     }
   }, [conflict]);
 }

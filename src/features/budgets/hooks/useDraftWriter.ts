@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { MAX_LINE_COUNT } from '@/shared/domain/lines';
 import { i18n } from '@/shared/i18n';
 import { formatDecimal } from '@/shared/i18n/format';
-import { ApiError, getErrorMessage } from '@/shared/infrastructure/api';
+import { ApiError } from '@/shared/infrastructure/api';
 import { queryKeys } from '@/shared/infrastructure/query';
 import { useRecordWriter, useWriteQueue } from '@/shared/infrastructure/queue';
-import { showToast } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import { draftResource } from '../api';
 import { type DraftContent, reviseDraft } from '../domain/drafts';
 import type { LineEdit } from '../domain/lineEdits';
@@ -59,9 +59,7 @@ export function useDraftWriter(budgetId: string) {
       saveTitle: (title: string) => mutateAsync(() => ({ title })),
       /** For a button. A failure shows a toast. */
       editLines: (edit: LineEdit, onSaved?: () => void) =>
-        void saveLines(edit).then(onSaved, error =>
-          showToast(getErrorMessage(error), { isError: true }),
-        ),
+        void saveLines(edit).then(onSaved, showErrorToast),
     };
   }, [mutateAsync]);
 }

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ProductPicker } from '@/features/catalogue';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
 import { appendLines } from '../domain/lineEdits';
 import { createProductLine } from '../domain/newLines';
 import { useBudget } from '../hooks/useBudgets';
 import { useDraftWriter } from '../hooks/useDraftWriter';
-import { getBudgetName, joinCaption } from '../labels';
+import { getBudgetName } from '../labels';
 
 export function BudgetProductPickerScreen({
   route,

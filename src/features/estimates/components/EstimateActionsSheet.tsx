@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { NAME_MAX_LENGTH } from '@/shared/forms';
 import { useStackNavigation } from '@/shared/navigation';
 import { ActionSheet, showToast, useConfirm } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import type { Estimate } from '../api';
 import { useEstimateWriter } from '../hooks/useEstimates';
-import { showErrorToast } from '../hooks/useLineEditor';
 
 type Props = { estimate: Estimate; onRename: () => void; onClose: () => void };
 

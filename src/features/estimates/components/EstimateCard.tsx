@@ -2,6 +2,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { groupByChapter } from '@/shared/domain/chapters';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { Card, IconTile, PendingPill, Pill, Text } from '@/shared/ui';
 import type { Estimate } from '../api';
 import { EstimateRates } from './EstimateRates';
@@ -27,7 +28,7 @@ export function EstimateCard({ estimate, onPress }: Props) {
             {name}
           </Text>
           <Text variant="caption" numberOfLines={1}>
-            {captionParts.filter(Boolean).join(' · ')}
+            {joinCaption(captionParts)}
           </Text>
         </View>
         {isExample && <Pill label={t('estimates.example')} tone="warning" />}

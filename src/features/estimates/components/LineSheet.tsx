@@ -14,9 +14,10 @@ import {
 import { FormUnitField } from '@/shared/forms/FormUnitField';
 import { formatUnit } from '@/shared/i18n/format';
 import { Button, IconButton } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import type { Estimate, EstimateLine } from '../api';
 import { findNeighbourIndex } from '../domain/lines';
-import { showErrorToast, type useLineEditor } from '../hooks/useLineEditor';
+import { type useLineEditor } from '../hooks/useLineEditor';
 import { useLineForm } from '../hooks/useLineForm';
 
 const MOVES = [

@@ -2,8 +2,9 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_LINE_COUNT } from '@/shared/domain/lines';
 import { formatDecimal } from '@/shared/i18n/format';
-import { ApiError, getErrorMessage } from '@/shared/infrastructure/api';
+import { ApiError } from '@/shared/infrastructure/api';
 import { showToast } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import type { Estimate, EstimateLine } from '../api';
 import {
   insertLine,
@@ -12,10 +13,6 @@ import {
   swapLines,
 } from '../domain/lines';
 import { useEstimateWriter } from './useEstimates';
-
-export function showErrorToast(error: unknown) {
-  showToast(getErrorMessage(error), { isError: true });
-}
 
 /** Each edit is saved at once through the queue, and rejects if that fails. */
 export function useLineEditor(estimate: Estimate) {

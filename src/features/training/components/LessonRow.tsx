@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { IconTile, Row, type RowProps, Text } from '@/shared/ui';
 import type { LessonSummary } from '../api';
 
@@ -31,7 +32,7 @@ export function LessonRow({ lesson, index, ...row }: Props) {
     <Row
       {...row}
       title={lesson.title}
-      caption={details.filter(Boolean).join(' · ')}
+      caption={joinCaption(details)}
       leading={
         lesson.isDone ? <IconTile icon={Check} tone="success" /> : numberTile
       }

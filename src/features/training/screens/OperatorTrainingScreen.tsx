@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { useStackNavigation } from '@/shared/navigation';
 import {
   EmptyState,
@@ -36,7 +37,7 @@ function CourseRow({ course }: { course: Course }) {
         />
       }
       title={course.title}
-      caption={details.filter(Boolean).join(' · ')}
+      caption={joinCaption(details)}
       trailing={
         <PublicationPill isPublished={draftCount < course.lessons.length} />
       }
