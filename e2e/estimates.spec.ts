@@ -4,9 +4,9 @@ import { createDraft, createSentBudget } from './support/budgets';
 import {
   createFloorEstimate,
   createProjectToSupply,
-  openFromMore,
 } from './support/estimates';
 import { createSharedProject, registerContractor } from './support/factories';
+import { openMoreLink } from './support/more';
 import type { Phone } from './support/Phone';
 import { expect, test } from './support/test';
 
@@ -105,7 +105,7 @@ test('an estimate written in airplane mode survives a restart and then syncs', a
 }) => {
   const contractor = await registerContractor();
   const phone = await openApp(contractor);
-  await openFromMore(phone, 'estimates');
+  await openMoreLink(phone, 'estimates');
   await expect(phone.getText('Bathroom')).toBeVisible();
   await phone.setAirplaneMode(true);
 
@@ -131,13 +131,38 @@ test('an estimate written in airplane mode survives a restart and then syncs', a
     });
 });
 
+test('a budget saved as an estimate has its quantities per m²', async ({
+  openApp,
+}) => {
+  const { contractor, project } = await createSharedProject();
+  await createDraft(contractor, project.id, [{ qty: '8.8', unitPrice: '40' }]);
+  const phone = await openApp(contractor);
+  await openBudget(phone);
+
+  await phone.tapButton('More actions');
+  await phone.tapText('Save as estimate');
+  await phone.fillField('Name', 'Tiled floor');
+  await phone.fillField(phone.t('estimates.saveAs.area'), '8');
+  await phone.tapButton(phone.t('estimates.saveAs.save'));
+
+  await expect
+    .poll(
+      async () =>
+        (await contractor.get<Schemas['EstimatePage']>('/estimates')).items[0],
+    )
+    .toMatchObject({
+      name: 'Tiled floor',
+      lines: [{ qtyPerM2: '1.100', unitPrice: '40.00' }],
+    });
+});
+
 test('a marketplace product joins an estimate at its discounted price', async ({
   openApp,
 }) => {
   const contractor = await registerContractor();
   await createFloorEstimate(contractor);
   const phone = await openApp(contractor);
-  await openFromMore(phone, 'estimates');
+  await openMoreLink(phone, 'estimates');
   await phone.tapText('Tiled floor');
 
   await phone.tapButton('Add from marketplace');
@@ -156,7 +181,7 @@ test('the company profile refuses a wrong tax ID and stores a right one with the
 }) => {
   const contractor = await registerContractor();
   const phone = await openApp(contractor);
-  await openFromMore(phone, 'company');
+  await openMoreLink(phone, 'company');
 
   await phone.tapButton('Take photo');
   await phone.fillField('Tax ID', 'B12345675');

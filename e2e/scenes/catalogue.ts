@@ -91,6 +91,14 @@ export const catalogueScenes: Scene[] = [
     open: openQuantitySheet,
   },
   {
+    name: 'catalogue-picker-detail',
+    account: 'contractor',
+    async open(phone) {
+      await openQuantitySheet(phone);
+      await phone.tapButton(phone.t('catalogue.picker.showDetail'));
+    },
+  },
+  {
     name: 'catalogue-picker-selected',
     account: 'contractor',
     async open(phone) {

@@ -1,16 +1,17 @@
 import type { Schemas } from '../support/Account';
 import { createDraft, createSentBudget } from '../support/budgets';
-import { createProjectToSupply, openFromMore } from '../support/estimates';
+import { createProjectToSupply } from '../support/estimates';
 import {
   createProject,
   createSharedProject,
   registerContractor,
 } from '../support/factories';
+import { openMoreLink } from '../support/more';
 import type { Phone } from '../support/Phone';
 import type { Scene } from './Scene';
 
-const openList = (phone: Phone) => openFromMore(phone, 'estimates');
-const openProfile = (phone: Phone) => openFromMore(phone, 'company');
+const openList = (phone: Phone) => openMoreLink(phone, 'estimates');
+const openProfile = (phone: Phone) => openMoreLink(phone, 'company');
 
 async function registerWithoutEstimates() {
   const contractor = await registerContractor();

@@ -1,7 +1,6 @@
 import type { Account, Schemas } from './Account';
 import { createSentBudget } from './budgets';
 import { createSharedProject } from './factories';
-import type { Phone } from './Phone';
 
 /** One line of 1.1 m² for each m², at 40.00. */
 export function createFloorEstimate(contractor: Account) {
@@ -32,12 +31,4 @@ export async function createProjectToSupply() {
   const budget = await createSentBudget(contractor, project.id, lines);
   await client.post(`/portal/budgets/${budget.id}/approve`);
   return { contractor, project };
-}
-
-export async function openFromMore(
-  phone: Phone,
-  item: 'estimates' | 'company',
-) {
-  await phone.openTab(phone.t('common.tabs.more'));
-  await phone.tapText(phone.t(`more.${item}.title`));
 }

@@ -7,9 +7,7 @@ import { getErrorMessage } from '@/shared/infrastructure/api';
 import { usePendingWrite } from '@/shared/infrastructure/queue';
 import {
   Button,
-  ChipGroup,
   ConnectionHint,
-  Field,
   IconTile,
   Notice,
   type Option,
@@ -17,6 +15,7 @@ import {
   Sheet,
   SwitchRow,
 } from '@/shared/ui';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { useSharePdf } from '../hooks/useSharePdf';
 
 const LANGUAGE_OPTIONS: Option<Language>[] = [
@@ -40,14 +39,12 @@ export function ExportPdfSheet({ budgetId, onClose }: Props) {
       leading={<IconTile icon={FileText} />}
       onClose={onClose}
     >
-      <Field label={t('budgetPdfs.language')}>
-        <ChipGroup
-          label={t('budgetPdfs.language')}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={setLanguage}
-        />
-      </Field>
+      <ChoiceField
+        label={t('budgetPdfs.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={setLanguage}
+      />
       <RowGroup>
         <SwitchRow
           title={t('budgetPdfs.linePrices')}

@@ -12,15 +12,8 @@ import {
 } from '@/shared/forms';
 import { formatUnit } from '@/shared/i18n/format';
 import { useStackNavigation } from '@/shared/navigation';
-import {
-  Button,
-  ChipGroup,
-  Field,
-  QueryView,
-  RowsSkeleton,
-  Sheet,
-  showToast,
-} from '@/shared/ui';
+import { Button, QueryView, RowsSkeleton, Sheet, showToast } from '@/shared/ui';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { getSendableKind } from '../domain/drafts';
 import { appendLines } from '../domain/lineEdits';
 import { createProductLine, getDefaultVatPct } from '../domain/newLines';
@@ -58,6 +51,7 @@ function QuantityForm({ product, existingLines, onAdd }: QuantityFormProps) {
         name="qty"
         label={t('budgets.line.qty')}
         suffix={formatUnit(product.unit)}
+        onSubmitEditing={submit}
       />
       <FormError form={form} />
       <Button
@@ -136,14 +130,12 @@ export function AddToBudgetSheet({ product, project, onClose }: Props) {
       <QueryView isInline query={query} skeleton={<RowsSkeleton count={3} />}>
         {() => (
           <>
-            <Field label={t('budgets.addProduct.draft')}>
-              <ChipGroup
-                label={t('budgets.addProduct.draft')}
-                options={options}
-                value={draftId}
-                onChange={setChoice}
-              />
-            </Field>
+            <ChoiceField
+              label={t('budgets.addProduct.draft')}
+              options={options}
+              value={draftId}
+              onChange={setChoice}
+            />
             {draftId === NEW_DRAFT ? (
               <QuantityForm
                 product={product}

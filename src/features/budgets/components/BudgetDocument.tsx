@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { formatPhone } from '@/shared/domain/phone';
 import { formatMoney } from '@/shared/i18n/format';
 import { joinCaption } from '@/shared/i18n/joinCaption';
-import { Avatar, Card, SectionTitle, Text } from '@/shared/ui';
+import { Avatar, Card, Text } from '@/shared/ui';
 import type { PortalBudget } from '../domain/types';
 import { useOutline } from '../hooks/useOutline';
 import { getBudgetName } from '../labels';
 import { LineList } from './LineList';
 import { LineRow } from './LineRow';
+import { Terms } from './Terms';
 import { Totals } from './Totals';
 
 type DocumentContent = Pick<
@@ -32,20 +33,6 @@ type Props = PropsWithChildren<{
   notice?: ReactNode;
   onRefresh?: () => Promise<unknown>;
 }>;
-
-export function Terms({ text }: { text: string }) {
-  const { t } = useTranslation();
-  return (
-    text !== '' && (
-      <>
-        <SectionTitle title={t('budgets.terms')} />
-        <Card>
-          <Text>{text}</Text>
-        </Card>
-      </>
-    )
-  );
-}
 
 /** A budget as the client reads it. `children` follow the terms. */
 export function BudgetDocument({

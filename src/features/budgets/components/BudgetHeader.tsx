@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
@@ -12,23 +11,12 @@ import { SaveEstimateSheet } from '@/features/estimates';
 import { useProject } from '@/features/projects';
 import { joinCaption } from '@/shared/i18n/joinCaption';
 import { useIsOnline } from '@/shared/infrastructure/query';
-import {
-  needsUser,
-  usePendingWrite,
-  useRecordWriter,
-} from '@/shared/infrastructure/queue';
+import { needsUser, usePendingWrite } from '@/shared/infrastructure/queue';
 import { useStackNavigation } from '@/shared/navigation';
-import {
-  ActionSheet,
-  Header,
-  IconButton,
-  type SheetAction,
-  showToast,
-  useConfirm,
-} from '@/shared/ui';
-import { draftResource } from '../api';
+import { ActionSheet, Header, IconButton, type SheetAction } from '@/shared/ui';
 import type { Budget } from '../domain/types';
 import { useCopyAction } from '../hooks/useCopyAction';
+import { useDeleteDraft } from '../hooks/useDeleteDraft';
 import { getBudgetName } from '../labels';
 
 function useSaveState(budgetId: string) {
@@ -41,30 +29,6 @@ function useSaveState(budgetId: string) {
     return 'refused';
   }
   return isOnline ? 'saving' : 'pending';
-}
-
-function useDeleteDraft(budget: Budget) {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  const navigation = useStackNavigation();
-  const { deleteRecord } = useRecordWriter(draftResource);
-  return useMutation({
-    mutationFn: async () => {
-      const isConfirmed = await confirm({
-        title: t('budgets.deleteDraft.title'),
-        message: t('budgets.deleteDraft.message', {
-          name: getBudgetName(budget),
-        }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        navigation.goBack();
-        await deleteRecord(budget);
-        showToast(t('budgets.deleteDraft.deleted'));
-      }
-    },
-  }).mutate;
 }
 
 type Props = { budget: Budget; editActions?: (SheetAction | false)[] };
@@ -118,10 +82,11 @@ export function BudgetHeader({ budget, editActions = [] }: Props) {
     <>
       <Header
         title={getBudgetName(budget)}
+        // The project's name is last, since a long subtitle is truncated at its end.
         subtitle={joinCaption([
-          project?.name,
           t(`budgets.state.${budget.state}`),
           isDraft && t(`budgets.saveState.${saveState}`),
+          project?.name,
         ])}
         action={
           <IconButton

@@ -56,7 +56,9 @@ export function EditorSheets({ budget, editor, onSent }: Props) {
         <ApplyEstimateSheet
           vatPct={editor.lineDefaults.vatPct}
           onApply={newLines =>
-            writer.editLines(lines => appendLines(lines, newLines), onClose)
+            writer
+              .saveLines(lines => appendLines(lines, newLines))
+              .then(onClose)
           }
           onClose={onClose}
         />

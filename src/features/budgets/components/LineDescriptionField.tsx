@@ -11,6 +11,8 @@ import type { LineFormInput, LineFormOutput } from '../domain/lineForm';
 import type { LineSuggestion } from '../domain/types';
 import { useLineSuggestions } from '../hooks/useLineSuggestions';
 
+const SINGLE_LINE_MAX_LENGTH = 40;
+
 type Props = {
   form: Form<LineFormInput, LineFormOutput>;
   hasSuggestions: boolean;
@@ -21,6 +23,8 @@ export function LineDescriptionField({ form, hasSuggestions }: Props) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const suggestions = useLineSuggestions(hasSuggestions ? searchText : '');
+
+  const initialText = form.formState.defaultValues?.description ?? '';
 
   function applySuggestion({
     description,
@@ -43,6 +47,7 @@ export function LineDescriptionField({ form, hasSuggestions }: Props) {
         form={form}
         name="description"
         nextField="qty"
+        multiline={initialText.length > SINGLE_LINE_MAX_LENGTH}
         label={t('budgets.line.description')}
         placeholder={t('budgets.line.descriptionPlaceholder')}
         autoCapitalize="sentences"

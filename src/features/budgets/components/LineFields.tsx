@@ -7,13 +7,14 @@ import { type Form, FormDecimalField, FormTextField } from '@/shared/forms';
 import { FormUnitField } from '@/shared/forms/FormUnitField';
 import { formatMoney, formatUnit } from '@/shared/i18n/format';
 import { Icon } from '@/shared/ui';
+import { AmountSummary } from '@/shared/ui/AmountSummary';
 import {
   lineAmountsSchema,
   type LineFormInput,
   type LineFormOutput,
 } from '../domain/lineForm';
-import { AmountSummary } from './AmountSummary';
-import { PresetField, VatField } from './PresetField';
+import { PresetField } from './PresetField';
+import { VatField } from './VatField';
 
 const COMMON_CHAPTERS = [
   'demolition',
@@ -32,10 +33,7 @@ export function LinePriceFields({
   hasUnitChoice,
 }: FormProps & { hasUnitChoice: boolean }) {
   const { t } = useTranslation();
-  const [unit, vatPct] = useWatch({
-    control: form.control,
-    name: ['unit', 'vatPct'],
-  });
+  const unit = useWatch({ control: form.control, name: 'unit' });
   const column = { form, className: 'flex-1' };
   return (
     <>
@@ -78,19 +76,7 @@ export function LinePriceFields({
           }
         />
       </View>
-      <VatField
-        value={vatPct}
-        onChange={value =>
-          form.setValue('vatPct', value, { shouldDirty: true })
-        }
-      >
-        <FormDecimalField
-          form={form}
-          name="vatPct"
-          label={t('budgets.line.vatRate')}
-          suffix="%"
-        />
-      </VatField>
+      <VatField form={form} />
     </>
   );
 }

@@ -16,13 +16,14 @@ import {
 import type { Budget } from '../domain/types';
 import { useCopyAction } from '../hooks/useCopyAction';
 import { useOutline } from '../hooks/useOutline';
-import { Terms } from './BudgetDocument';
+
 import { BudgetHeader } from './BudgetHeader';
 import { BudgetStateNotice } from './BudgetStatus';
 import { LineList } from './LineList';
 import { ContractorLineRow } from './LineRow';
 import { ProfitStrip } from './ProfitStrip';
 import { RecordApprovalSheet } from './RecordApprovalSheet';
+import { Terms } from './Terms';
 import { Totals } from './Totals';
 
 function NextStepButton({

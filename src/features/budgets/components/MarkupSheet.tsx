@@ -9,9 +9,9 @@ import {
 } from '@/shared/forms';
 import { formatPercent } from '@/shared/i18n/format';
 import { showToast } from '@/shared/ui';
+import { AmountSummary } from '@/shared/ui/AmountSummary';
 import { applyMarkup, restorePrices } from '../domain/lineEdits';
 import { calculateTotals } from '../domain/totals';
-import { AmountSummary } from './AmountSummary';
 import type { DraftSheetProps } from './draftSheetProps';
 import { PresetField } from './PresetField';
 import { ProfitStrip } from './ProfitStrip';

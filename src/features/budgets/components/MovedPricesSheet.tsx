@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@/shared/i18n/format';
 import { Button, Row, RowGroup, Sheet } from '@/shared/ui';
+import { AmountSummary } from '@/shared/ui/AmountSummary';
 import {
   adoptMovedPrices,
   dismissMovedPrices,
@@ -8,7 +9,6 @@ import {
   type LineEdit,
 } from '../domain/lineEdits';
 import { calculateTotals } from '../domain/totals';
-import { AmountSummary } from './AmountSummary';
 import type { DraftSheetProps } from './draftSheetProps';
 import { LineThumbnail } from './LineRow';
 

@@ -1,6 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { formatPercent } from '@/shared/i18n/format';
 import { ChipGroup, Field, type Option } from '@/shared/ui';
 
 /** No preset can have this value: a number field refuses it, and names are trimmed. */
@@ -50,21 +48,5 @@ export function PresetField({
       />
       {isCustom && children}
     </Field>
-  );
-}
-
-const VAT_RATES = ['21', '10', '0'];
-
-export function VatField(
-  props: Pick<Props, 'value' | 'onChange' | 'children'>,
-) {
-  const { t } = useTranslation();
-  return (
-    <PresetField
-      {...props}
-      label={t('budgets.line.vat')}
-      presets={VAT_RATES.map(value => ({ value, label: formatPercent(value) }))}
-      customLabel={t('budgets.otherValue')}
-    />
   );
 }

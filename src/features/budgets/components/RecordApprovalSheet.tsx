@@ -1,19 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ChipGroup,
-  ConnectionHint,
-  Field,
-  Notice,
-  Sheet,
-  showToast,
-} from '@/shared/ui';
+import { Button, ConnectionHint, Notice, Sheet, showToast } from '@/shared/ui';
+import { AmountSummary } from '@/shared/ui/AmountSummary';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { recordApproval } from '../api';
 import type { Budget } from '../domain/types';
 import { getBudgetName } from '../labels';
-import { AmountSummary } from './AmountSummary';
 
 const CHANNELS = ['paper', 'phone'] as const;
 
@@ -41,17 +34,15 @@ export function RecordApprovalSheet({
       onClose={onClose}
     >
       <AmountSummary label={getBudgetName(budget)} amount={budget.total} />
-      <Field label={t('budgets.recordApproval.channel')}>
-        <ChipGroup
-          label={t('budgets.recordApproval.channel')}
-          options={CHANNELS.map(value => ({
-            value,
-            label: t(`budgets.recordApproval.${value}`),
-          }))}
-          value={channel}
-          onChange={setChannel}
-        />
-      </Field>
+      <ChoiceField
+        label={t('budgets.recordApproval.channel')}
+        options={CHANNELS.map(value => ({
+          value,
+          label: t(`budgets.recordApproval.${value}`),
+        }))}
+        value={channel}
+        onChange={setChannel}
+      />
       <Notice
         tone="neutral"
         message={t('budgets.recordApproval.explanation')}

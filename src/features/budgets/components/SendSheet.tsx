@@ -10,20 +10,13 @@ import {
 import { useProject } from '@/features/projects';
 import { joinCaption } from '@/shared/i18n/joinCaption';
 import { needsUser, usePendingWrite } from '@/shared/infrastructure/queue';
-import {
-  Button,
-  ChipGroup,
-  ConnectionHint,
-  Field,
-  Notice,
-  Sheet,
-  showToast,
-} from '@/shared/ui';
+import { Button, ConnectionHint, Notice, Sheet, showToast } from '@/shared/ui';
+import { AmountSummary } from '@/shared/ui/AmountSummary';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { sendBudget } from '../api';
 import type { Budget } from '../domain/types';
 import { useBudgets } from '../hooks/useBudgets';
 import { getBudgetName } from '../labels';
-import { AmountSummary } from './AmountSummary';
 
 const REQUIRED_COMPANY_FIELDS = ['taxId', 'address', 'phone', 'terms'] as const;
 const VALIDITY_DAY_COUNTS = ['15', '30', '60', '90'];
@@ -60,18 +53,16 @@ function ConfirmSendSheet({ budget, onSent, onClose }: Props) {
         label={t('budgets.send.total', { count: budget.lines.length })}
         amount={budget.total}
       />
-      <Field label={t('budgets.send.validity')}>
-        <ChipGroup
-          isScrollable
-          label={t('budgets.send.validity')}
-          options={VALIDITY_DAY_COUNTS.map(value => ({
-            value,
-            label: t('budgets.send.days', { days: value }),
-          }))}
-          value={validityDays}
-          onChange={setValidityDays}
-        />
-      </Field>
+      <ChoiceField
+        isScrollable
+        label={t('budgets.send.validity')}
+        options={VALIDITY_DAY_COUNTS.map(value => ({
+          value,
+          label: t('budgets.send.days', { days: value }),
+        }))}
+        value={validityDays}
+        onChange={setValidityDays}
+      />
       {sentBudget && (
         <Notice
           tone="warning"

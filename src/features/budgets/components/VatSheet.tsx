@@ -1,21 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import {
-  FormDecimalField,
-  FormSheet,
-  percentageSchema,
-  useZodForm,
-} from '@/shared/forms';
+import { FormSheet, percentageSchema, useZodForm } from '@/shared/forms';
 import { Notice } from '@/shared/ui';
+import { AmountSummary } from '@/shared/ui/AmountSummary';
 import { setVatRate } from '../domain/lineEdits';
 import { toShortInput } from '../domain/lineForm';
 import { getDefaultVatPct } from '../domain/newLines';
 import { calculateTotals } from '../domain/totals';
 import { getMaterialsNotice } from '../labels';
-import { AmountSummary } from './AmountSummary';
 import type { DraftSheetProps } from './draftSheetProps';
-import { VatField } from './PresetField';
+import { VatField } from './VatField';
 
 const vatSchema = z.object({ vatPct: percentageSchema });
 
@@ -46,14 +41,7 @@ export function VatSheet({ budget, writer, onClose }: DraftSheetProps) {
       submitLabel={t('budgets.vat.apply', { count: budget.lines.length })}
       onClose={onClose}
     >
-      <VatField value={text} onChange={value => form.setValue('vatPct', value)}>
-        <FormDecimalField
-          form={form}
-          name="vatPct"
-          label={t('budgets.line.vatRate')}
-          suffix="%"
-        />
-      </VatField>
+      <VatField form={form} />
       {materialsNotice && <Notice {...materialsNotice} />}
       <AmountSummary
         label={t('budgets.totals.newTotal')}

@@ -73,3 +73,26 @@ export function getSendableKind(projectBudgets: BudgetSummary[]): BudgetKind {
     ? 'change_order'
     : 'budget';
 }
+
+function hasNoAmounts({
+  total,
+  plannedCost,
+  uncostedLineCount,
+}: BudgetSummary) {
+  return (
+    Number(total) === 0 && Number(plannedCost) === 0 && uncostedLineCount === 0
+  );
+}
+
+/** The draft to open instead of creating one: any draft change order, or a draft budget left empty. */
+export function findReusableDraft(
+  projectBudgets: BudgetSummary[],
+  kind: BudgetKind,
+) {
+  return projectBudgets.find(
+    budget =>
+      budget.state === 'draft' &&
+      budget.kind === kind &&
+      (kind === 'change_order' || hasNoAmounts(budget)),
+  );
+}

@@ -2,6 +2,7 @@
 import Big from 'big.js';
 import { applyDiscount, roundMoney } from '@/shared/domain/arithmetic';
 import { groupByChapter } from '@/shared/domain/chapters';
+import { insertItem } from '@/shared/domain/insertItem';
 import type { BudgetLine } from './types';
 
 export type LineEdit = (lines: BudgetLine[]) => BudgetLine[];
@@ -9,10 +10,6 @@ export type MoveOffset = -1 | 1;
 
 function regroupLines(lines: BudgetLine[]): BudgetLine[] {
   return groupByChapter(lines).flatMap(chapter => chapter.lines);
-}
-
-function insertItem<Item>(items: Item[], index: number, item: Item): Item[] {
-  return [...items.slice(0, index), item, ...items.slice(index)];
 }
 
 function moveItem<Item>(

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { Product } from '@/features/catalogue';
-import { getProductLineFields } from '@/shared/domain/lines';
+import { FREE_LINE_FIELDS, getProductLineFields } from '@/shared/domain/lines';
 import { listVatRates } from './totals';
 import type { BudgetLine } from './types';
 
@@ -25,11 +25,8 @@ export function getDefaultVatPct(
 /** Its `description` and `unitPrice` are empty until the line's form fills them. */
 export function createFreeLine(defaults: LineDefaults): BudgetLine {
   return {
+    ...FREE_LINE_FIELDS,
     id: createUuid(),
-    productId: null,
-    product: null,
-    supplierName: null,
-    cataloguePrice: null,
     description: '',
     unit: 'ud',
     qty: '1.000',

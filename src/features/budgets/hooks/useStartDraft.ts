@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useRecordWriter } from '@/shared/infrastructure/queue';
 import { useStackNavigation } from '@/shared/navigation';
 import { draftResource } from '../api';
-import { buildDraft, type NewDraft } from '../domain/drafts';
+import { buildDraft, findReusableDraft, type NewDraft } from '../domain/drafts';
+import type { BudgetKind } from '../domain/types';
 import { useBudgets } from './useBudgets';
 
 /** A mutation that queues a new draft and opens it, on top of this screen or in its place. */
@@ -22,18 +23,21 @@ export function useStartDraft(
   });
 }
 
-/** Returns a function that opens the project's draft change order, which it creates if need be. */
-export function useStartChangeOrder(projectId: string): () => void {
+/** Returns a function that opens the reusable draft of `kind`, which it creates if there is none. */
+export function useOpenDraft(projectId: string, kind: BudgetKind): () => void {
   const navigation = useStackNavigation();
   const startDraft = useStartDraft(projectId);
-  const openDraft = useBudgets(projectId).data?.find(
-    budget => budget.kind === 'change_order' && budget.state === 'draft',
-  );
+  const draft = findReusableDraft(useBudgets(projectId).data ?? [], kind);
+
   return () => {
-    if (openDraft) {
-      navigation.navigate('Budget', { projectId, budgetId: openDraft.id });
+    if (draft) {
+      navigation.navigate('Budget', { projectId, budgetId: draft.id });
     } else if (!startDraft.isPending) {
-      startDraft.mutate({ kind: 'change_order' });
+      startDraft.mutate({ kind });
     }
   };
+}
+
+export function useStartChangeOrder(projectId: string) {
+  return useOpenDraft(projectId, 'change_order');
 }

@@ -16,17 +16,16 @@ import {
 } from '@/shared/ui';
 import { ApprovedCard } from '../components/ApprovedCard';
 import { VersionGroup } from '../components/VersionGroup';
-import { getSendableKind } from '../domain/drafts';
+import { findReusableDraft, getSendableKind } from '../domain/drafts';
 import { useBudgets } from '../hooks/useBudgets';
-import { useStartChangeOrder, useStartDraft } from '../hooks/useStartDraft';
+import { useOpenDraft } from '../hooks/useStartDraft';
 import { prefetchListedBudgets } from '../prefetch';
 
 export function BudgetsTab({ projectId }: { projectId: string }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const query = useBudgets(projectId);
-  const startDraft = useStartDraft(projectId);
-  const startChangeOrder = useStartChangeOrder(projectId);
+
   const queryClient = useQueryClient();
 
   useEffect(() => {
@@ -35,9 +34,10 @@ export function BudgetsTab({ projectId }: { projectId: string }) {
 
   const budgets = query.data ?? [];
   const approvedBudgets = budgets.filter(budget => budget.state === 'approved');
-  const hasDraftChangeOrder = budgets.some(
-    ({ kind, state }) => kind === 'change_order' && state === 'draft',
-  );
+  const kind = getSendableKind(budgets);
+  const openDraft = useOpenDraft(projectId, kind);
+  const hasDraftChangeOrder =
+    kind === 'change_order' && findReusableDraft(budgets, kind) !== undefined;
 
   return (
     <>
@@ -68,32 +68,30 @@ export function BudgetsTab({ projectId }: { projectId: string }) {
             )}
             <VersionGroup
               title={t('budgets.tab.changeOrders')}
-              budgets={budgets.filter(({ kind }) => kind === 'change_order')}
+              budgets={budgets.filter(budget => budget.kind === 'change_order')}
             />
             <VersionGroup
               title={t('budgets.tab.versions')}
-              budgets={budgets.filter(({ kind }) => kind === 'budget')}
+              budgets={budgets.filter(budget => budget.kind === 'budget')}
             />
           </ScrollContent>
         )}
       </QueryView>
       <BottomBar>
-        {getSendableKind(budgets) === 'change_order' ? (
+        {hasDraftChangeOrder ? (
           <Button
-            icon={hasDraftChangeOrder ? undefined : Plus}
-            label={t(
-              hasDraftChangeOrder
-                ? 'budgets.tab.continueChangeOrder'
-                : 'budgets.tab.newChangeOrder',
-            )}
-            onPress={startChangeOrder}
+            label={t('budgets.tab.continueChangeOrder')}
+            onPress={openDraft}
           />
         ) : (
           <Button
             icon={Plus}
-            label={t('budgets.tab.newBudget')}
-            isLoading={startDraft.isPending}
-            onPress={() => startDraft.mutate({ kind: 'budget' })}
+            label={t(
+              kind === 'budget'
+                ? 'budgets.tab.newBudget'
+                : 'budgets.tab.newChangeOrder',
+            )}
+            onPress={openDraft}
           />
         )}
       </BottomBar>

@@ -49,3 +49,22 @@ test('a draft change order is continued instead of starting another', async () =
   await waitFor(() => expect(onNavigate).toHaveBeenCalled());
   expect(onNavigate.mock.calls[0][0].payload.params.budgetId).toBe('change');
 });
+
+test('"New budget" opens a draft that was left empty', async () => {
+  const { onNavigate } = await renderTab([buildBudget([], { id: 'empty' })]);
+  await screen.findByText('Budget v1');
+
+  await pressButton('New budget');
+
+  expect(onNavigate.mock.calls[0][0].payload.params.budgetId).toBe('empty');
+});
+
+test('"New budget" creates a draft beside one that has lines', async () => {
+  const { setIsOnline } = await renderTab([buildBudget([buildLine()])]);
+  await screen.findByText('Budget v1');
+  await setIsOnline(false);
+
+  await pressButton('New budget');
+
+  expect(await screen.findByText('Budget v2')).toBeOnTheScreen();
+});

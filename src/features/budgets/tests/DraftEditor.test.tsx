@@ -190,7 +190,7 @@ test('editing one of 500 lines renders only that row and its chapter', async () 
 
   await saveLine({ Quantity: '2' });
   await waitFor(() => expect(listBodies(SAVE_ROUTE)).toHaveLength(1));
-  await screen.findByText(/Saved$/);
+  await screen.findByText(/^Draft · Saved/);
 
   const renderedLines = describeLinePrice.mock.calls.map(
     ([line]) => line.description,

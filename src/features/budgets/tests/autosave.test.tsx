@@ -27,11 +27,11 @@ test('edits made offline reach the server as one save', async () => {
   await pressButton(/^Tiling/);
   await pressButton('Duplicate line');
   await screen.findByText('Line duplicated');
-  expect(screen.getByText(/Draft · Pending$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Draft · Pending/)).toBeOnTheScreen();
 
   await setIsOnline(true);
 
-  await screen.findByText(/Draft · Saved$/);
+  await screen.findByText(/^Draft · Saved/);
   expect(listBodies(SAVE_ROUTE)).toMatchObject([
     { revision: 1, lines: [{ qty: '2.000' }, { qty: '2.000' }] },
   ]);

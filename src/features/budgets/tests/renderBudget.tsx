@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import {
+  buildProject,
   createPage,
   renderScreen,
   type StubRequest,
@@ -25,15 +27,14 @@ export const COMPANY = {
   terms: 'Permits are not included.',
   defaultVatPct: '21.00',
 };
-const PROJECT = {
-  id: PROJECT_ID,
-  name: 'Ruzafa flat',
-  clientName: 'Elena Soler',
-  memberCount: 0,
-};
+const PROJECT = buildProject({ id: PROJECT_ID, memberCount: 0 });
 
-/** Renders the contractor's budget screen over a server that stores its saves. */
-export async function renderBudget(budget: Budget, routes: StubRoutes = {}) {
+/** Renders `element` for a contractor, over a server that stores the saves of `budget`. */
+export async function renderWithBudget(
+  element: ReactElement,
+  budget: Budget,
+  routes: StubRoutes = {},
+) {
   let storedBudget = budget;
 
   function saveBudget({ body }: StubRequest) {
@@ -48,32 +49,37 @@ export async function renderBudget(budget: Budget, routes: StubRoutes = {}) {
     return storedBudget;
   }
 
-  const rendered = await renderScreen(
-    <>
-      <BudgetEffects />
-      <BudgetScreen route={ROUTE} />
-    </>,
-    {
-      routes: {
-        'GET /company': COMPANY,
-        'GET /projects': createPage([PROJECT]),
-        'GET /budget-line-suggestions': createPage([]),
-        [`GET /projects/${PROJECT_ID}/budgets`]: () =>
-          createPage([storedBudget]),
-        [`GET /budgets/${BUDGET_ID}`]: () => storedBudget,
-        [SAVE_ROUTE]: saveBudget,
-        [SEND_ROUTE]: () => (storedBudget = { ...storedBudget, state: 'sent' }),
-        ...routes,
-      },
+  const rendered = await renderScreen(element, {
+    routes: {
+      'GET /company': COMPANY,
+      'GET /projects': createPage([PROJECT]),
+      'GET /budget-line-suggestions': createPage([]),
+      [`GET /projects/${PROJECT_ID}/budgets`]: () => createPage([storedBudget]),
+      [`GET /budgets/${BUDGET_ID}`]: () => storedBudget,
+      [SAVE_ROUTE]: saveBudget,
+      [SEND_ROUTE]: () => (storedBudget = { ...storedBudget, state: 'sent' }),
+      ...routes,
     },
-  );
-  await screen.findByText(/^Ruzafa flat · /);
+  });
 
   const listBodies = (route: string) =>
     rendered.requests
       .filter(request => request.route === route)
       .map(request => request.body);
   return { ...rendered, listBodies };
+}
+
+export async function renderBudget(budget: Budget, routes?: StubRoutes) {
+  const rendered = await renderWithBudget(
+    <>
+      <BudgetEffects />
+      <BudgetScreen route={ROUTE} />
+    </>,
+    budget,
+    routes,
+  );
+  await screen.findByText(/ · Ruzafa flat$/);
+  return rendered;
 }
 
 /** A closed sheet stays in the test renderer's tree, so the last match is the one in front. */

@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ChipGroup, Field, PickerField, Sheet } from '@/shared/ui';
+import { Button, PickerField, Sheet } from '@/shared/ui';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
 import type { ProductSort } from '../api';
 import { type Facet, FACETS } from '../domain/facets';
 import { formatProductCount } from '../formatProduct';
@@ -43,17 +44,15 @@ export function FilterSheet({ search, onOpenFacet, onClose }: Props) {
           onPress={() => onOpenFacet(facet)}
         />
       ))}
-      <Field label={t('catalogue.filters.sort')}>
-        <ChipGroup
-          label={t('catalogue.filters.sort')}
-          options={SORTS.map(value => ({
-            value,
-            label: t(`catalogue.sorts.${value}`),
-          }))}
-          value={search.sort}
-          onChange={search.setSort}
-        />
-      </Field>
+      <ChoiceField
+        label={t('catalogue.filters.sort')}
+        options={SORTS.map(value => ({
+          value,
+          label: t(`catalogue.sorts.${value}`),
+        }))}
+        value={search.sort}
+        onChange={search.setSort}
+      />
       <View className="mt-1 flex-row gap-3">
         <Button
           variant="secondary"

@@ -14,6 +14,7 @@ import {
   Text,
   useScrollProps,
 } from '@/shared/ui';
+import { ListCell } from '@/shared/ui/ListCell';
 import type { Product } from '../api';
 import type { ProductsQuery } from '../hooks/useProducts';
 import type { ProductSearchState } from '../hooks/useProductSearch';
@@ -98,6 +99,7 @@ export function ProductGrid({ search, renderCard, header }: Props) {
           ref={listRef}
           data={items}
           numColumns={COLUMN_COUNT}
+          CellRendererComponent={ListCell}
           keyExtractor={product => product.id}
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -7,15 +7,13 @@ import {
   positiveQuantitySchema,
   useZodForm,
 } from '@/shared/forms';
-import {
-  formatDecimalInput,
-  formatMoney,
-  formatUnit,
-} from '@/shared/i18n/format';
-import { Button, Sheet, Text } from '@/shared/ui';
+import { formatDecimalInput, formatUnit } from '@/shared/i18n/format';
+import { Button, Sheet } from '@/shared/ui';
+import { AmountSummary } from '@/shared/ui/AmountSummary';
 import type { Product } from '../api';
 import { calculateSelectionCost } from '../domain/selections';
 import { formatUnitPrice } from '../formatProduct';
+import { InlineProductDetail } from './InlineProductDetail';
 import { ProductImage } from './ProductImage';
 
 const quantityFormSchema = z.object({ qty: positiveQuantitySchema });
@@ -61,14 +59,12 @@ export function QuantitySheet({
         suffix={formatUnit(product.unit)}
         onSubmitEditing={submit}
       />
-      <View className="flex-row items-center justify-between gap-3 rounded-xl bg-muted px-3.5 py-3">
-        <Text variant="caption" className="shrink">
-          {t('catalogue.picker.unitPrice', { price: formatUnitPrice(product) })}
-        </Text>
-        <Text variant="heading" isTabular>
-          {formatMoney(cost ?? null)}
-        </Text>
-      </View>
+      <AmountSummary
+        label={t('catalogue.picker.unitPrice', {
+          price: formatUnitPrice(product),
+        })}
+        amount={cost ?? null}
+      />
       <View className="flex-row gap-3">
         {qty && (
           <Button
@@ -84,6 +80,7 @@ export function QuantitySheet({
           className="flex-1"
         />
       </View>
+      <InlineProductDetail productId={product.id} />
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from '../domain/facets';
 import { useProducts } from './useProducts';
 
-const TYPING_PAUSE_MS = 180;
+const SEARCH_DEBOUNCE_MS = 180;
 
 /** The search text, filters and order of a catalogue screen, and the products that they give. */
 export function useProductSearch(initialSelection: FacetSelection = {}) {
@@ -19,7 +19,7 @@ export function useProductSearch(initialSelection: FacetSelection = {}) {
   const [sort, setSort] = useState<ProductSort>('relevance');
 
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(text.trim()), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setQuery(text.trim()), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text]);
 

@@ -7,12 +7,12 @@ import {
 import { renderScreen } from '@/testing';
 import type { Product } from '../api';
 import { ProductPicker } from '../components/ProductPicker';
-import { CATALOGUE_ROUTES, TAP, TILE } from './fixtures';
+import { CATALOGUE_ROUTES, TAP, TILE, TILE_DETAIL } from './fixtures';
 
 async function renderPicker(onDone = jest.fn()) {
   await renderScreen(
     <ProductPicker title="Add" onDone={onDone} onClose={jest.fn()} />,
-    { routes: CATALOGUE_ROUTES },
+    { routes: { ...CATALOGUE_ROUTES, 'GET /products/tile': TILE_DETAIL } },
   );
   return onDone;
 }
@@ -80,4 +80,13 @@ test('a failed save keeps the selection', async () => {
 
   await screen.findByText('Something went wrong. Try again.');
   expect(screen.getByText('3 m²')).toBeOnTheScreen();
+});
+
+test("a product's specs open inside the picker", async () => {
+  await renderPicker();
+  await pressButton(`Add ${TILE.name}`);
+
+  await pressButton('See photos and specs');
+
+  expect(await screen.findByText('9.5 mm')).toBeOnTheScreen();
 });

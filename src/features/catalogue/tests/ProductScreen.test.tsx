@@ -1,18 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '@/testing';
-import type { ProductDetail } from '../api';
 import { ProductScreen } from '../screens/ProductScreen';
-import { TILE } from './fixtures';
+import { TILE, TILE_DETAIL } from './fixtures';
 
-const DETAIL: ProductDetail = {
-  product: TILE,
-  isAvailable: true,
-  specs: [{ name: 'Thickness', value: '9.5 mm' }],
-  supplierConditions: 'Free delivery.',
-  training: { id: 'course', title: 'Laying tile' },
-};
-
-function renderProduct(detail = DETAIL) {
+function renderProduct(detail = TILE_DETAIL) {
   const route = { params: { productId: TILE.id } };
   return renderScreen(<ProductScreen route={route} />, {
     routes: { 'GET /products/tile': detail },
@@ -42,7 +33,7 @@ test('"Add to budget" passes the product on', async () => {
 });
 
 test('a withdrawn product cannot be added', async () => {
-  await renderProduct({ ...DETAIL, isAvailable: false });
+  await renderProduct({ ...TILE_DETAIL, isAvailable: false });
 
   await screen.findByText(/no longer on sale/);
 

@@ -1,5 +1,5 @@
 import { createPage, type StubRequest } from '@/testing';
-import type { Product, ProductSearch } from '../api';
+import type { Product, ProductDetail, ProductSearch } from '../api';
 
 export const TILE: Product = {
   id: 'tile',
@@ -26,6 +26,14 @@ export const TAP: Product = {
   discountPct: '0.00',
   discountedPrice: '89.90',
   supplier: { id: 'mirta', name: 'Baños Mirta' },
+};
+
+export const TILE_DETAIL: ProductDetail = {
+  product: TILE,
+  isAvailable: true,
+  specs: [{ name: 'Thickness', value: '9.5 mm' }],
+  supplierConditions: 'Free delivery.',
+  training: { id: 'course', title: 'Laying tile' },
 };
 
 function searchProducts(request: StubRequest) {

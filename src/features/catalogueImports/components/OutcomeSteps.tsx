@@ -11,7 +11,7 @@ import {
 } from '@/shared/ui';
 import type { CatalogueImport, ImportSummary } from '../api';
 import { getCurrentOptions } from '../domain/importState';
-import { useAnalysis } from '../hooks/useImportActions';
+import { useAnalyzeImport } from '../hooks/useImportActions';
 import { ImportSteps } from './ImportSteps';
 import { ProductSamples } from './ProductSamples';
 import { ProgressCard } from './ProgressCard';
@@ -71,7 +71,7 @@ export function FailureStep({
 }: Props & { onEditColumns: () => void }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const analysis = useAnalysis(job.id);
+  const analysis = useAnalyzeImport(job.id);
   return (
     <ScrollContent>
       <EmptyState

@@ -13,7 +13,7 @@ import {
 } from '@/shared/ui';
 import type { CatalogueImport, ImportSummary } from '../api';
 import { getCurrentOptions } from '../domain/importState';
-import { useAnalysis, useConfirmation } from '../hooks/useImportActions';
+import { useAnalyzeImport, useConfirmImport } from '../hooks/useImportActions';
 import { ImportSteps } from './ImportSteps';
 import { ProductSamples } from './ProductSamples';
 import { SummaryCards } from './SummaryCards';
@@ -27,8 +27,8 @@ type Props = {
 export function PreviewStep({ job, summary, onEditColumns }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const analysis = useAnalysis(job.id);
-  const confirmation = useConfirmation(job);
+  const analysis = useAnalyzeImport(job.id);
+  const confirmation = useConfirmImport(job);
   const ignoredHeadings = (job.inspection?.columns ?? [])
     .filter(column => column.field === null && column.examples.length > 0)
     .map(column => column.heading || column.examples[0]);

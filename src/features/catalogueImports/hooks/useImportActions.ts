@@ -12,7 +12,7 @@ import {
 
 const meta = { changes: 'catalogueImports' } as const;
 
-export function useAnalysis(importId: string) {
+export function useAnalyzeImport(importId: string) {
   return useMutation({
     meta,
     mutationFn: (options: ImportOptions) => analyzeImport(importId, options),
@@ -20,7 +20,7 @@ export function useAnalysis(importId: string) {
 }
 
 /** Asks first if the import would deactivate products. */
-export function useConfirmation(job: CatalogueImport) {
+export function useConfirmImport(job: CatalogueImport) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const mutation = useMutation({ meta, mutationFn: confirmImport });
@@ -44,7 +44,7 @@ export function useConfirmation(job: CatalogueImport) {
   };
 }
 
-export function useDiscard(importId: string) {
+export function useDiscardImport(importId: string) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const confirm = useConfirm();

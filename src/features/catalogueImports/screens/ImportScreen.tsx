@@ -20,7 +20,7 @@ import {
 } from '../components/OutcomeSteps';
 import { PreviewStep } from '../components/PreviewStep';
 import { isRunning } from '../domain/importState';
-import { useDiscard } from '../hooks/useImportActions';
+import { useDiscardImport } from '../hooks/useImportActions';
 import { useImport } from '../hooks/useImports';
 
 function ImportStep({ job }: { job: CatalogueImport }) {
@@ -50,7 +50,7 @@ export function ImportScreen({ route }: ScreenProps<'CatalogueImport'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const query = useImport(route.params.importId);
-  const discard = useDiscard(route.params.importId);
+  const discard = useDiscardImport(route.params.importId);
   const job = query.data;
   const count = job?.inspection?.rowCount;
   const canDiscard = job && !isRunning(job) && job.state !== 'applied';

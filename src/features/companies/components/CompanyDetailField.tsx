@@ -7,6 +7,10 @@ import {
   type CompanyInput,
   formatIban,
 } from '../domain/companyDetails';
+import { StandardTermsButton } from './StandardTermsButton';
+
+/** Longer terms scroll inside the field, so that the cursor stays above the keyboard. */
+const TERMS_MAX_HEIGHT = 200;
 
 const CODE_INPUT = {
   autoCapitalize: 'characters',
@@ -19,7 +23,7 @@ const INPUT_PROPS = {
   address: { autoComplete: 'street-address', autoCapitalize: 'words' },
   phone: {},
   iban: { ...CODE_INPUT, normalizeText: formatIban },
-  terms: { multiline: true },
+  terms: { multiline: true, style: { maxHeight: TERMS_MAX_HEIGHT } },
 } as const;
 
 type Props<Input extends CompanyInput, Output> = {
@@ -35,11 +39,14 @@ export function CompanyDetailField<Input extends CompanyInput, Output>(
   const detail: CompanyDetail = props.name;
   const FormField = detail === 'phone' ? FormPhoneField : FormTextField;
   return (
-    <FormField
-      label={t(`companies.details.${detail}.label`)}
-      placeholder={t(`companies.details.${detail}.placeholder`)}
-      {...INPUT_PROPS[detail]}
-      {...props}
-    />
+    <>
+      <FormField
+        label={t(`companies.details.${detail}.label`)}
+        placeholder={t(`companies.details.${detail}.placeholder`)}
+        {...INPUT_PROPS[detail]}
+        {...props}
+      />
+      {detail === 'terms' && <StandardTermsButton form={props.form} />}
+    </>
   );
 }

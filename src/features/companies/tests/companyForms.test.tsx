@@ -48,6 +48,21 @@ describe('the profile', () => {
     expect(screen.getByLabelText('Tax ID')).toHaveDisplayValue('B12345675');
   });
 
+  test('offers the standard terms only while the terms are empty', async () => {
+    await renderProfile();
+    const button = { name: 'Start from standard terms' };
+    fireEvent.changeText(await screen.findByLabelText('Terms'), '');
+
+    fireEvent.press(await screen.findByRole('button', button));
+
+    await waitFor(() =>
+      expect(screen.getByLabelText('Terms')).toHaveDisplayValue(
+        /^The price covers only/,
+      ),
+    );
+    expect(screen.queryByRole('button', button)).not.toBeOnTheScreen();
+  });
+
   test('cannot be saved offline', async () => {
     const { setIsOnline } = await renderProfile();
     await screen.findByLabelText('IBAN');

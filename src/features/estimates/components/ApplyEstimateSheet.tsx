@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormDecimalField, useZodForm } from '@/shared/forms';
+import { FormDecimalField, FormError, useZodForm } from '@/shared/forms';
 import { Button, PickerSheet, Sheet } from '@/shared/ui';
 import type { BudgetLine, Estimate } from '../api';
 import { toBudgetLines } from '../domain/scaling';
@@ -15,7 +15,8 @@ import { EstimateRow } from './EstimateRow';
 type Props = {
   /** The rate that the new lines take. */
   vatPct: string;
-  onApply: (lines: BudgetLine[]) => void;
+  /** The sheet shows the error if it rejects. */
+  onApply: (lines: BudgetLine[]) => unknown;
   onClose: () => void;
 };
 
@@ -29,7 +30,7 @@ function AreaSheet({
   const { t } = useTranslation();
   const { lines } = estimate;
   const areaSchema = createAreaSchema(lines);
-  const { form, submit } = useZodForm(
+  const { form, submit, isSubmitting } = useZodForm(
     z.object({ area: areaSchema }),
     { area: '' },
     ({ area }) => onApply(toBudgetLines(lines, area, vatPct)),
@@ -57,8 +58,10 @@ function AreaSheet({
         area={areaSchema.safeParse(areaText).data ?? null}
         vatPct={vatPct}
       />
+      <FormError form={form} />
       <Button
         label={t('estimates.apply.add', { count: lines.length })}
+        isLoading={isSubmitting}
         onPress={submit}
       />
       <Button

@@ -13,7 +13,9 @@ import { EditorRowView } from './EditorRowView';
 import { EstimateRates } from './EstimateRates';
 import { LineSheet } from './LineSheet';
 
-export function EstimateEditor({ estimate }: { estimate: Estimate }) {
+type Props = { estimate: Estimate; onRefresh: () => Promise<unknown> };
+
+export function EstimateEditor({ estimate, onRefresh }: Props) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const editor = useLineEditor(estimate);
@@ -24,6 +26,7 @@ export function EstimateEditor({ estimate }: { estimate: Estimate }) {
       <List
         variant="rows"
         items={buildEditorRows(estimate.lines)}
+        onRefresh={onRefresh}
         getItemType={row => row.type}
         header={
           estimate.isExample && (

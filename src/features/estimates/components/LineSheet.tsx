@@ -16,13 +16,13 @@ import { formatUnit } from '@/shared/i18n/format';
 import { Button, IconButton } from '@/shared/ui';
 import { showErrorToast } from '@/shared/ui/showErrorToast';
 import type { Estimate, EstimateLine } from '../api';
-import { findNeighbourIndex } from '../domain/lines';
+import { findAdjacentIndex } from '../domain/lines';
 import { type useLineEditor } from '../hooks/useLineEditor';
 import { useLineForm } from '../hooks/useLineForm';
 
 const MOVES = [
-  { step: -1, icon: ArrowUp, labelKey: 'estimates.line.moveUp' },
-  { step: 1, icon: ArrowDown, labelKey: 'estimates.line.moveDown' },
+  { offset: -1, icon: ArrowUp, labelKey: 'estimates.line.moveUp' },
+  { offset: 1, icon: ArrowDown, labelKey: 'estimates.line.moveDown' },
 ] as const;
 
 type Props = {
@@ -48,11 +48,11 @@ function LineActions({
   };
   return (
     <View className="flex-row gap-2">
-      {MOVES.map(({ step, icon, labelKey }) => {
-        const otherIndex = findNeighbourIndex(estimate.lines, index, step);
+      {MOVES.map(({ offset, icon, labelKey }) => {
+        const otherIndex = findAdjacentIndex(estimate.lines, index, offset);
         return (
           <IconButton
-            key={step}
+            key={offset}
             icon={icon}
             variant="outlined"
             label={t(labelKey)}

@@ -1,19 +1,12 @@
 /** Edits of an estimate's lines. Each returns a new array; a line is addressed by its index. */
 import type { Product } from '@/features/catalogue';
 import { groupByChapter } from '@/shared/domain/chapters';
+import { insertItem } from '@/shared/domain/insertItem';
 import { getProductLineFields } from '@/shared/domain/lines';
 import type { EstimateLine } from '../api';
 
-export function insertLine(
-  lines: EstimateLine[],
-  index: number,
-  line: EstimateLine,
-) {
-  return [...lines.slice(0, index), line, ...lines.slice(index)];
-}
-
 export function removeLine(lines: EstimateLine[], index: number) {
-  return lines.filter((_line, position) => position !== index);
+  return lines.filter((_line, lineIndex) => lineIndex !== index);
 }
 
 export function replaceLine(
@@ -21,19 +14,19 @@ export function replaceLine(
   index: number,
   line: EstimateLine,
 ) {
-  return insertLine(removeLine(lines, index), index, line);
+  return insertItem(removeLine(lines, index), index, line);
 }
 
-/** The index of the line shown above (`step` -1) or below (1) in the same chapter, if any. */
-export function findNeighbourIndex(
+/** The index of the line shown above (`offset` -1) or below (1) in the same chapter, if any. */
+export function findAdjacentIndex(
   lines: EstimateLine[],
   index: number,
-  step: -1 | 1,
+  offset: -1 | 1,
 ) {
-  const chapterIndexes = lines.flatMap((line, position) =>
-    line.chapter === lines[index]?.chapter ? [position] : [],
+  const chapterIndexes = lines.flatMap((line, lineIndex) =>
+    line.chapter === lines[index]?.chapter ? [lineIndex] : [],
   );
-  return chapterIndexes[chapterIndexes.indexOf(index) + step];
+  return chapterIndexes[chapterIndexes.indexOf(index) + offset];
 }
 
 export function swapLines(
@@ -41,15 +34,9 @@ export function swapLines(
   index: number,
   otherIndex: number,
 ) {
+  const sourceIndexes = { [index]: otherIndex, [otherIndex]: index };
   return lines.map(
-    (line, position) =>
-      lines[
-        position === index
-          ? otherIndex
-          : position === otherIndex
-            ? index
-            : position
-      ] ?? line,
+    (line, lineIndex) => lines[sourceIndexes[lineIndex] ?? lineIndex] ?? line,
   );
 }
 

@@ -1,17 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { insertItem } from '@/shared/domain/insertItem';
 import { MAX_LINE_COUNT } from '@/shared/domain/lines';
 import { formatDecimal } from '@/shared/i18n/format';
 import { ApiError } from '@/shared/infrastructure/api';
 import { showToast } from '@/shared/ui';
 import { showErrorToast } from '@/shared/ui/showErrorToast';
 import type { Estimate, EstimateLine } from '../api';
-import {
-  insertLine,
-  removeLine,
-  replaceLine,
-  swapLines,
-} from '../domain/lines';
+import { removeLine, replaceLine, swapLines } from '../domain/lines';
 import { useEstimateWriter } from './useEstimates';
 
 /** Each edit is saved at once through the queue, and rejects if that fails. */
@@ -47,7 +43,7 @@ export function useLineEditor(estimate: Estimate) {
     async deleteLine(index: number, line: EstimateLine) {
       await changeLines(lines => removeLine(lines, index));
       const restoreLine = () =>
-        void changeLines(lines => insertLine(lines, index, line)).catch(
+        void changeLines(lines => insertItem(lines, index, line)).catch(
           showErrorToast,
         );
       showToast(t('estimates.line.deleted'), {

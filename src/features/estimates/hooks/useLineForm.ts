@@ -1,16 +1,10 @@
 import Big from 'big.js';
 import type { z } from 'zod';
+import { FREE_LINE_FIELDS } from '@/shared/domain/lines';
 import { useZodForm } from '@/shared/forms';
 import { formatDecimalInput } from '@/shared/i18n/format';
 import type { EstimateLine } from '../api';
 import { lineSchema } from '../domain/schemas';
-
-const NO_PRODUCT = {
-  productId: null,
-  product: null,
-  supplierName: null,
-  cataloguePrice: null,
-};
 
 function toLineInput(line: EstimateLine): z.input<typeof lineSchema> {
   return {
@@ -45,7 +39,7 @@ export function useLineForm(
     line ? toLineInput(line) : blankInput,
     ({ basis, qty, ...values }) =>
       onSave({
-        ...NO_PRODUCT,
+        ...FREE_LINE_FIELDS,
         ...line,
         ...values,
         qtyPerM2: basis === 'perM2' ? qty : null,

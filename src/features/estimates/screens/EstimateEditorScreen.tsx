@@ -35,7 +35,7 @@ export function EstimateEditorScreen({ route }: ScreenProps<'EstimateEditor'>) {
   return (
     <Screen header={header}>
       <QueryView query={query}>
-        {data => <EstimateEditor estimate={data} />}
+        {data => <EstimateEditor estimate={data} onRefresh={query.refetch} />}
       </QueryView>
       {estimate && openSheet === 'actions' && (
         <EstimateActionsSheet

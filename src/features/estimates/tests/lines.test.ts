@@ -1,8 +1,4 @@
-import {
-  buildEditorRows,
-  findNeighbourIndex,
-  swapLines,
-} from '../domain/lines';
+import { buildEditorRows, findAdjacentIndex, swapLines } from '../domain/lines';
 import { buildLine, TOILET_LINE } from './factories';
 
 const FLOOR_LINE = buildLine();
@@ -31,9 +27,9 @@ test.each([
   [0, -1, undefined],
   [1, 1, undefined],
 ] as const)(
-  'the neighbour of line %i at step %i is %s',
-  (index, step, expected) => {
-    expect(findNeighbourIndex(LINES, index, step)).toBe(expected);
+  'the neighbour of line %i at offset %i is %s',
+  (index, offset, expected) => {
+    expect(findAdjacentIndex(LINES, index, offset)).toBe(expected);
   },
 );
 

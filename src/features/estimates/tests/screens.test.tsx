@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CATALOGUE_ROUTES, TILE } from '@/features/catalogue/tests/fixtures';
 import { createPage, renderScreen } from '@/testing';
 import type { Estimate } from '../api';
 import { EstimateEditorScreen } from '../screens/EstimateEditorScreen';
+import { EstimateProductsScreen } from '../screens/EstimateProductsScreen';
 import { EstimatesScreen } from '../screens/EstimatesScreen';
 import { buildEstimate } from './factories';
 
@@ -78,4 +80,29 @@ test('a deleted line comes back with undo', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('Toilet')).toBeOnTheScreen();
+});
+
+test('a product sold by the m² is saved as a quantity per m²', async () => {
+  const estimate = buildEstimate({ lines: [] });
+  const saveRoute = `PUT /estimates/${estimate.id}`;
+  const { requests } = await renderScreen(
+    <EstimateProductsScreen route={{ params: { estimateId: estimate.id } }} />,
+    {
+      routes: {
+        ...CATALOGUE_ROUTES,
+        'GET /estimates': createPage([estimate]),
+        [saveRoute]: estimate,
+      },
+    },
+  );
+
+  await pressButton(`Add ${TILE.name}`);
+  await pressButton('Add');
+  await pressButton('Done · 1 product added');
+
+  await waitFor(() =>
+    expect(
+      requests.find(({ route }) => route === saveRoute)?.body.lines,
+    ).toMatchObject([{ productId: TILE.id, qtyPerM2: '1.000' }]),
+  );
 });

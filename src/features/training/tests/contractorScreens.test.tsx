@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { TILE } from '@/features/catalogue/tests/fixtures';
 import {
   createPage,
   renderScreen,
   StubFailure,
   type StubRoutes,
 } from '@/testing';
+import { CourseProductsScreen } from '../screens/CourseProductsScreen';
 import { CourseScreen } from '../screens/CourseScreen';
 import { LessonScreen } from '../screens/LessonScreen';
 import { TrainingScreen } from '../screens/TrainingScreen';
@@ -172,4 +174,18 @@ test('an unpublished lesson cannot be marked', async () => {
   expect(
     screen.queryByRole('button', { name: 'Mark as done' }),
   ).not.toBeOnTheScreen();
+});
+
+test("a course's product opens its page", async () => {
+  const { onNavigate } = await renderTraining(
+    <CourseProductsScreen route={{ params: { courseId: COURSE.id } }} />,
+    { 'GET /products': createPage([TILE]) },
+  );
+
+  fireEvent.press(await screen.findByText(TILE.name));
+
+  expect(onNavigate.mock.calls[0]?.[0].payload).toMatchObject({
+    name: 'Product',
+    params: { productId: TILE.id },
+  });
 });

@@ -9,6 +9,7 @@ import {
 import { CourseFormScreen } from '../screens/CourseFormScreen';
 import { LessonFormScreen } from '../screens/LessonFormScreen';
 import { OperatorCourseScreen } from '../screens/OperatorCourseScreen';
+import { OperatorTrainingScreen } from '../screens/OperatorTrainingScreen';
 import { COURSE, LESSON } from './factories';
 
 const COURSE_SCREEN = (
@@ -151,4 +152,15 @@ test('editing a lesson keeps its stored images', async () => {
   expect(updateLesson).toHaveBeenCalledWith(
     matchBody({ title: 'Level the floor', imageIds: ['photo'] }),
   );
+});
+
+test("a course in the operator's list opens its editor", async () => {
+  const { onNavigate } = await renderAsOperator(<OperatorTrainingScreen />);
+
+  fireEvent.press(await screen.findByText(COURSE.title));
+
+  expect(onNavigate.mock.calls[0]?.[0].payload).toMatchObject({
+    name: 'OperatorCourse',
+    params: { courseId: COURSE.id },
+  });
 });

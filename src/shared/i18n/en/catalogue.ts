@@ -37,6 +37,7 @@ export const catalogue = {
     unitPrice: '{{price}}, excl. VAT',
     add: 'Add',
     remove: 'Remove',
+    showDetail: 'See photos and specs',
     review: 'Review selection · {{cost}}',
     selection: 'Your selection',
     selectionHint: 'Tap a product to change or remove it.',

@@ -26,6 +26,17 @@ export const companies = {
       placeholder: 'What is included, how extras are agreed, your guarantee…',
     },
   },
+  standardTerms: {
+    use: 'Start from standard terms',
+    scope:
+      'The price covers only the work and materials listed. Permits and fees are not included unless listed.',
+    changes:
+      'Extra work, including hidden defects found on site, is quoted separately and starts only once you approve it.',
+    payment: 'Payment follows the agreed milestones.',
+    access: 'You provide access, water and electricity during the work.',
+    guarantee:
+      'The work carries the guarantee that the law sets, and materials carry that of their manufacturer.',
+  },
   sentBudgetsHint:
     'Budgets that you already sent keep the details they were sent with.',
   missing: {

@@ -44,6 +44,7 @@ export const catalogue: typeof english = {
     unitPrice: '{{price}}, sin IVA',
     add: 'Añadir',
     remove: 'Quitar',
+    showDetail: 'Ver fotos y ficha técnica',
     review: 'Revisar selección · {{cost}}',
     selection: 'Tu selección',
     selectionHint: 'Toca un producto para cambiarlo o quitarlo.',

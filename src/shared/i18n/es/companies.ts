@@ -29,6 +29,18 @@ export const companies: typeof english = {
       placeholder: 'Qué se incluye, cómo se acuerdan los extras, tu garantía…',
     },
   },
+  standardTerms: {
+    use: 'Usar condiciones habituales',
+    scope:
+      'El precio cubre solo los trabajos y materiales detallados. No incluye licencias ni tasas, salvo que se indiquen.',
+    changes:
+      'Los trabajos adicionales, incluidos los vicios ocultos que aparezcan en obra, se presupuestan aparte y solo empiezan cuando el cliente los acepta.',
+    payment: 'El pago se realiza según los hitos acordados.',
+    access:
+      'El cliente facilita el acceso, el agua y la electricidad durante la obra.',
+    guarantee:
+      'Los trabajos tienen la garantía que fija la ley, y los materiales, la de su fabricante.',
+  },
   sentBudgetsHint:
     'Los presupuestos ya enviados conservan los datos con los que se enviaron.',
   missing: {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatMoney } from '@/shared/i18n/format';
-import { Text } from '@/shared/ui';
+import { Text } from './Text';
 
 /** The amount that a sheet's input leads to. It is null while that input is invalid. */
 export function AmountSummary({
