@@ -93,7 +93,7 @@ async function createContractorWithContract() {
 async function openAddToBudget(phone: Phone) {
   await phone.openTab(phone.t('common.tabs.catalogue'));
   await phone.tapText(TILE);
-  await phone.tapButton(phone.t('budgets.addProduct.title'));
+  await phone.tapButton(phone.t('catalogue.detail.addToBudget'));
 }
 
 const openTab = (phone: Phone) => phone.openProject('Ruzafa flat');

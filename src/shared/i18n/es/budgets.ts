@@ -159,7 +159,7 @@ export const budgets: typeof english = {
     vatIncluded: 'IVA incluido',
   },
   profit: {
-    private: 'Solo lo ves tú',
+    private: 'Privado',
     amount: 'Beneficio {{amount}}',
     noCosts_one: '{{count}} partida sin coste',
     noCosts_other: '{{count}} partidas sin coste',

@@ -44,7 +44,7 @@ export const catalogue: typeof english = {
     unitPrice: '{{price}}, sin IVA',
     add: 'Añadir',
     remove: 'Quitar',
-    showDetail: 'Ver fotos y ficha técnica',
+    showDetail: 'Ver fotos y características',
     review: 'Revisar selección · {{cost}}',
     selection: 'Tu selección',
     selectionHint: 'Toca un producto para cambiarlo o quitarlo.',
