@@ -2,7 +2,6 @@ export type { Product } from './api';
 export { ProductImage } from './components/ProductImage';
 export { ProductPicker } from './components/ProductPicker';
 export { ProductRow } from './components/ProductRow';
-export type { ProductSelection } from './domain/selections';
 export { useProduct, useProducts } from './hooks/useProducts';
 export { useAllSuppliers } from './hooks/useSuppliers';
 export { catalogueScreens } from './routes';

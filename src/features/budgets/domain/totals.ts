@@ -8,7 +8,7 @@ import {
 } from '@/shared/domain/arithmetic';
 import type { BudgetLine, PublicLine } from './types';
 
-export const REDUCED_VAT_PCT = '10';
+const REDUCED_VAT_PCT = '10';
 export const MAX_MATERIALS_SHARE_PCT = 40;
 
 const amountsByLine = new WeakMap<

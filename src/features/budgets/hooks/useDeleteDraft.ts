@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRecordWriter } from '@/shared/infrastructure/queue';
 import { useStackNavigation } from '@/shared/navigation';
 import { showToast, useConfirm } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import { draftResource } from '../api';
 import type { Budget } from '../domain/types';
 import { getBudgetName } from '../labels';
@@ -13,21 +13,22 @@ export function useDeleteDraft(budget: Budget) {
   const confirm = useConfirm();
   const navigation = useStackNavigation();
   const { deleteRecord } = useRecordWriter(draftResource);
-  return useMutation({
-    mutationFn: async () => {
-      const isConfirmed = await confirm({
-        title: t('budgets.deleteDraft.title'),
-        message: t('budgets.deleteDraft.message', {
-          name: getBudgetName(budget),
-        }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        navigation.goBack();
-        await deleteRecord(budget);
-        showToast(t('budgets.deleteDraft.deleted'));
-      }
-    },
-  }).mutate;
+
+  return async () => {
+    const isConfirmed = await confirm({
+      title: t('budgets.deleteDraft.title'),
+      message: t('budgets.deleteDraft.message', {
+        name: getBudgetName(budget),
+      }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.goBack();
+      await deleteRecord(budget).then(
+        () => showToast(t('budgets.deleteDraft.deleted')),
+        showErrorToast,
+      );
+    }
+  };
 }
