@@ -1,5 +1,4 @@
 export { BudgetEffects } from './components/BudgetEffects';
-export { useBudgets } from './hooks/useBudgets';
 export { useStartChangeOrder } from './hooks/useStartDraft';
 export { prefetchBudgets } from './prefetch';
 export { budgetsScreens } from './routes';

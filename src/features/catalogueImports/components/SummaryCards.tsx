@@ -2,10 +2,10 @@ import Heading from 'lucide-react-native/icons/heading';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatDecimal } from '@/shared/i18n/format';
 import { useStackNavigation } from '@/shared/navigation';
-import { Figure, Row, RowGroup, Text } from '@/shared/ui';
+import { Figure, Row, RowGroup } from '@/shared/ui';
+import { HeroCard } from '@/shared/ui/HeroCard';
 import type { ImportSummary } from '../api';
 
 type Props = { importId: string; summary: ImportSummary; title: string };
@@ -29,21 +29,11 @@ export function SummaryCards({ importId, summary, title }: Props) {
 
   return (
     <>
-      <View className="gap-3 rounded-2xl bg-primary p-4">
-        <View className="gap-1">
-          <Text variant="overline" color="on-primary">
-            {title}
-          </Text>
-          <Text variant="hero" color="on-primary">
-            {formatDecimal(productCount)}
-          </Text>
-        </View>
-        <View className="flex-row gap-2 border-t border-on-primary/20 pt-3">
-          {renderFigure('added')}
-          {renderFigure('changed')}
-          {renderFigure('unchanged')}
-        </View>
-      </View>
+      <HeroCard title={title} value={formatDecimal(productCount)}>
+        {renderFigure('added')}
+        {renderFigure('changed')}
+        {renderFigure('unchanged')}
+      </HeroCard>
       {errorCount + headingCount + newSuppliers.length > 0 && (
         <RowGroup>
           {errorCount > 0 && (

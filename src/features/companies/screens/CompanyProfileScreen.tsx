@@ -8,15 +8,9 @@ import {
   FormScreen,
   FormTextField,
 } from '@/shared/forms';
+import { FormFallback } from '@/shared/forms/FormFallback';
 import { useStackNavigation } from '@/shared/navigation';
-import {
-  Header,
-  Notice,
-  QueryView,
-  Screen,
-  SectionTitle,
-  showToast,
-} from '@/shared/ui';
+import { Notice, SectionTitle, showToast } from '@/shared/ui';
 import type { Company } from '../api';
 import { CompanyDetailField } from '../components/CompanyDetailField';
 import { listTimeZoneOptions } from '../domain/timeZones';
@@ -105,8 +99,6 @@ export function CompanyProfileScreen() {
   return query.data ? (
     <ProfileForm company={query.data} />
   ) : (
-    <Screen header={<Header isModal title={t('companies.title')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <FormFallback title={t('companies.title')} query={query} />
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatMoney } from '@/shared/i18n/format';
 import { Figure } from '@/shared/ui';
+import { FigurePanel } from '@/shared/ui/FigurePanel';
 import type { EstimateLine } from '../api';
 import { calculateRates } from '../domain/scaling';
 
@@ -10,9 +10,9 @@ export function EstimateRates({ lines }: { lines: EstimateLine[] }) {
   const { t } = useTranslation();
   const { amountPerM2, fixedAmount } = calculateRates(lines);
   return (
-    <View className="flex-row gap-3 rounded-xl bg-muted px-3.5 py-2.5">
+    <FigurePanel>
       <Figure label={t('estimates.perM2')} value={formatMoney(amountPerM2)} />
       <Figure label={t('estimates.fixed')} value={formatMoney(fixedAmount)} />
-    </View>
+    </FigurePanel>
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ProductRow, useProducts } from '@/features/catalogue';
 import { type ScreenProps, useStackNavigation } from '@/shared/navigation';
-import { Button, Header, List, QueryView, Screen } from '@/shared/ui';
+import { Header, List, QueryView, Screen } from '@/shared/ui';
+import { LoadMoreButton } from '@/shared/ui/LoadMoreButton';
 
 export function CourseProductsScreen({ route }: ScreenProps<'CourseProducts'>) {
   const { t } = useTranslation();
@@ -18,13 +19,7 @@ export function CourseProductsScreen({ route }: ScreenProps<'CourseProducts'>) {
             onRefresh={query.refetch}
             onEndReached={query.loadNextPage}
             footer={
-              query.isNextPageFailed && (
-                <Button
-                  variant="secondary"
-                  label={t('common.retry')}
-                  onPress={query.loadNextPage}
-                />
-              )
+              <LoadMoreButton list={query} label={t('catalogue.loadMore')} />
             }
             renderItem={product => (
               <ProductRow

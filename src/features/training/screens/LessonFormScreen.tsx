@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { FormFallback } from '@/shared/forms/FormFallback';
 import type { ScreenProps } from '@/shared/navigation';
-import { CardsSkeleton, Header, QueryView, Screen } from '@/shared/ui';
 import { createOperatorLessonQuery } from '../api';
 import { LessonForm } from '../components/LessonForm';
 
@@ -11,13 +11,7 @@ function StoredLessonForm({ lessonId }: { lessonId: string }) {
   return query.data ? (
     <LessonForm courseId={query.data.courseId} lesson={query.data} />
   ) : (
-    <Screen
-      header={<Header isModal title={t('training.operator.editLesson')} />}
-    >
-      <QueryView query={query} skeleton={<CardsSkeleton count={2} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <FormFallback title={t('training.operator.editLesson')} query={query} />
   );
 }
 

@@ -224,8 +224,8 @@ export const budgets: typeof english = {
     recorded: 'Aceptación registrada',
   },
   answer: {
-    approve: 'Aceptar con obligación de pago · {{total}}',
-    approveDeduction: 'Aceptar la reducción · {{total}}',
+    approve: 'Aceptar con obligación de pago ({{total}})',
+    approveDeduction: 'Aceptar la reducción ({{total}})',
     approved: 'Has aceptado {{name}}',
     reject: 'Rechazar',
     rejectTitle: 'Rechazar {{name}}',
