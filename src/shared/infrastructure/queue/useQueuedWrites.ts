@@ -1,14 +1,48 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useWriteQueue } from './QueueProvider';
 import { listRecordWrites, needsUser } from './queueRules';
 import type { QueuedWrite } from './types';
+import type { WriteQueue } from './WriteQueue';
+
+const BACKLOG_WRITE_COUNT = 10;
+const BACKLOG_RENDER_INTERVAL_MS = 500;
+
+/** While a backlog drains, screens render at intervals instead of twice for each write. */
+function subscribeScreen(queue: WriteQueue, listener: () => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let previousCount = queue.getWrites().length;
+
+  function notifyListener() {
+    clearTimeout(timer);
+    timer = undefined;
+    listener();
+  }
+
+  const unsubscribe = queue.subscribe(() => {
+    const count = queue.getWrites().length;
+    if (count <= BACKLOG_WRITE_COUNT || count > previousCount) {
+      notifyListener();
+    } else {
+      timer ??= setTimeout(notifyListener, BACKLOG_RENDER_INTERVAL_MS);
+    }
+    previousCount = count;
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
 
 /** Renders again only when the result of `select` changes identity. */
 export function useQueueSelector<Result>(
   select: (writes: QueuedWrite[]) => Result,
 ): Result {
   const queue = useWriteQueue();
-  return useSyncExternalStore(queue.subscribe, () => select(queue.getWrites()));
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeScreen(queue, listener),
+    [queue],
+  );
+  return useSyncExternalStore(subscribe, () => select(queue.getWrites()));
 }
 
 /** The queued writes, oldest first. */
