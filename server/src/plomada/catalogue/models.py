@@ -89,6 +89,11 @@ class Product(Base):
         return self.active and self.supplier.active
 
 
+# Orders like `discounted_price`, without its division and rounding.
+SCALED_PRICE = Product.list_price * (100 - Product.discount_pct)
+Index("ix_products_category_price", Product.category, SCALED_PRICE)
+
+
 class SearchWord(Base):
     """A word that occurs in some product. Typos are corrected against these."""
 

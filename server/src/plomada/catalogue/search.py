@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, cast, func, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import contains_eager
 
-from plomada.catalogue.models import Product, Supplier
+from plomada.catalogue.models import SCALED_PRICE, Product, Supplier
 from plomada.catalogue.schemas import (
     ProductFilterQuery,
     ProductSearchPage,
@@ -19,11 +19,10 @@ from plomada.core.database import db
 
 PAGE_SIZE = 30
 
-_scaled_price = Product.list_price * (100 - Product.discount_pct)
 SORT_ORDERS: dict[ProductSort, list[ColumnElement[Any]]] = {
     ProductSort.RELEVANCE: [],
-    ProductSort.LOWEST_PRICE: [_scaled_price.asc()],
-    ProductSort.HIGHEST_PRICE: [_scaled_price.desc()],
+    ProductSort.LOWEST_PRICE: [SCALED_PRICE.asc()],
+    ProductSort.HIGHEST_PRICE: [SCALED_PRICE.desc()],
     ProductSort.BIGGEST_DISCOUNT: [Product.discount_pct.desc()],
 }
 
