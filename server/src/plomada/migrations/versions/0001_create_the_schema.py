@@ -499,6 +499,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_products_category_id"), "products", ["category", "id"], unique=False)
     op.create_index(
+        "ix_products_category_price",
+        "products",
+        ["category", sa.literal_column("(list_price * (100 - discount_pct))")],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_products_search_vector"),
         "products",
         ["search_vector"],
@@ -1374,6 +1380,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("active"),
     )
     op.drop_index(op.f("ix_products_search_vector"), table_name="products", postgresql_using="gin")
+    op.drop_index("ix_products_category_price", table_name="products")
     op.drop_index(op.f("ix_products_category_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(op.f("ix_money_exports_company_id"), table_name="money_exports")
