@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createPage } from '@/testing';
 import { buildExpense, buildIncome, buildRoutes } from './fixtures';
 import { AMOUNT_LABEL, renderEntryForm, submitAmount } from './renderEntryForm';
 
@@ -118,4 +119,15 @@ test('a client payment from before the contract stays editable', async () => {
   expect(await waitForRequest('PUT /money-entries/deposit')).toMatchObject({
     amount: '250.00',
   });
+});
+
+test('without an open project, no contract is requested', async () => {
+  const { requests } = await renderEntryForm(
+    { kind: 'expense' },
+    { 'GET /projects': createPage([]) },
+  );
+
+  expect(requests.filter(({ route }) => route.endsWith('/contract'))).toEqual(
+    [],
+  );
 });

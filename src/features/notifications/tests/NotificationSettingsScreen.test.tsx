@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { renderScreen, StubFailure, type StubRoutes } from '@/testing';
+import {
+  buildUser,
+  renderScreen,
+  StubFailure,
+  type StubRoutes,
+} from '@/testing';
 import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen';
 
 const SAVE_ROUTE = 'PUT /notification-preferences';
@@ -60,4 +65,15 @@ test("a blocked permission offers the phone's settings", async () => {
   fireEvent.press(await screen.findByText(/^Your phone blocks notifications/));
 
   expect(openSettings).toHaveBeenCalled();
+});
+
+test('an unconfirmed address leads to Settings', async () => {
+  const user = { ...buildUser('contractor'), isEmailConfirmed: false };
+  const { onNavigate } = await renderSettings({
+    'POST /auth/refresh': { token: 'token', user },
+  });
+
+  fireEvent.press(await screen.findByText(/^Confirm vicent@/));
+
+  expect(onNavigate.mock.calls[0][0].payload.name).toBe('Settings');
 });
