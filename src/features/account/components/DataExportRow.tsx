@@ -1,10 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { api, getErrorMessage } from '@/shared/infrastructure/api';
+import { api } from '@/shared/infrastructure/api';
 import { useIsOnline } from '@/shared/infrastructure/query';
 import { useFileSharing } from '@/shared/infrastructure/useFileSharing';
-import { Row, showToast, useTheme } from '@/shared/ui';
+import { Row, useTheme } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 
 export function DataExportRow() {
   const { t } = useTranslation();
@@ -22,9 +23,7 @@ export function DataExportRow() {
     : t('common.needsConnection');
 
   function exportData() {
-    mutate(undefined, {
-      onError: error => showToast(getErrorMessage(error), { isError: true }),
-    });
+    mutate(undefined, { onError: showErrorToast });
   }
 
   return (

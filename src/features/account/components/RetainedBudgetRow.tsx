@@ -11,6 +11,7 @@ import {
   formatPercent,
   formatUnit,
 } from '@/shared/i18n/format';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import type { Schemas } from '@/shared/infrastructure/api';
 import { Card, Figure, Row, RowGroup, Sheet, Text } from '@/shared/ui';
 
@@ -24,7 +25,7 @@ function LineRow({ line }: { line: Schemas['SnapshotLine'] }) {
   return (
     <Row
       title={line.description}
-      caption={details.filter(Boolean).join(' · ')}
+      caption={joinCaption(details)}
       trailing={
         <Text variant="label" isTabular>
           {formatMoney(calculateLineAmounts(line).net)}
@@ -49,13 +50,11 @@ export function RetainedBudgetRow({
       : 'account.retained.changeOrder',
     { version },
   );
-  const approval = [
+  const approval = joinCaption([
     approvedAt &&
       t('account.retained.approvedOn', { date: formatFullDate(approvedAt) }),
     approvalChannel === 'app' ? approverName : t('account.retained.recorded'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <>

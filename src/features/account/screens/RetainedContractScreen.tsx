@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sumMoney } from '@/shared/domain/arithmetic';
 import { formatFullDate, formatMoney } from '@/shared/i18n/format';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { findInList } from '@/shared/infrastructure/query';
 import type { ScreenProps } from '@/shared/navigation';
 import {
@@ -64,9 +65,10 @@ function RecordContent({ snapshot, createdAt, expiresAt }: RetainedContract) {
           icon={Building2}
           tone="neutral"
           title={snapshot.companyName}
-          caption={[snapshot.companyTaxId, snapshot.companyAddress]
-            .filter(Boolean)
-            .join(' · ')}
+          caption={joinCaption([
+            snapshot.companyTaxId,
+            snapshot.companyAddress,
+          ])}
         />
         <Row
           icon={User}

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate, formatMoney, formatTime } from '@/shared/i18n/format';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { Card, SectionTitle, Text } from '@/shared/ui';
 import type { Milestone } from '../api';
 
@@ -45,9 +46,7 @@ function HistoryItem({
             {formatMoney(event.amount)}
           </Text>
         </View>
-        <Text variant="caption">
-          {[event.actorName, time].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="caption">{joinCaption([event.actorName, time])}</Text>
         {!!event.reason && <Text className="mt-1">{event.reason}</Text>}
       </View>
     </View>

@@ -6,6 +6,7 @@ import {
   formatMoney,
   formatRelativeDay,
 } from '@/shared/i18n/format';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import { useStackNavigation } from '@/shared/navigation';
 import { Row, RowGroup, SectionTitle } from '@/shared/ui';
 import type { Contract, Milestone } from '../api';
@@ -51,9 +52,7 @@ function MilestoneRow({
       icon={STATE_STYLES[state].icon}
       tone={STATE_STYLES[state].tone}
       title={milestone.title}
-      caption={[formatMoney(milestone.amount), getDetail()]
-        .filter(Boolean)
-        .join(' · ')}
+      caption={joinCaption([formatMoney(milestone.amount), getDetail()])}
       trailing={<MilestonePill state={state} />}
       onPress={() =>
         navigation.navigate('Milestone', {

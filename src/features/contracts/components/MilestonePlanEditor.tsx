@@ -5,14 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormScreen } from '@/shared/forms';
 import { formatMoney } from '@/shared/i18n/format';
-import {
-  Button,
-  ChipGroup,
-  Field,
-  Notice,
-  RowGroup,
-  SwitchRow,
-} from '@/shared/ui';
+import { Button, Notice, RowGroup, SwitchRow } from '@/shared/ui';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { MAX_MILESTONE_COUNT } from '../domain/formSchemas';
 import { COMMON_SPLITS } from '../domain/milestonePlan';
 import {
@@ -63,7 +57,7 @@ export function MilestonePlanEditor({
       isSubmitDisabled={!difference.eq(0)}
       needsConnection
     >
-      <Field
+      <ChoiceField
         label={
           hasLockedRows
             ? t('contracts.plan.splitRest', {
@@ -71,26 +65,20 @@ export function MilestonePlanEditor({
               })
             : t('contracts.plan.split')
         }
-      >
-        <ChipGroup
-          label={t('contracts.plan.split')}
-          options={SPLIT_OPTIONS}
-          value={editor.selectedSplit}
-          onChange={editor.applySplit}
-          isScrollable
-        />
-      </Field>
-      <Field label={t('contracts.plan.mode')}>
-        <ChipGroup
-          label={t('contracts.plan.mode')}
-          options={MODES.map(value => ({
-            value,
-            label: t(`contracts.plan.modes.${value}`),
-          }))}
-          value={editor.mode}
-          onChange={editor.changeMode}
-        />
-      </Field>
+        options={SPLIT_OPTIONS}
+        value={editor.selectedSplit}
+        onChange={editor.applySplit}
+        isScrollable
+      />
+      <ChoiceField
+        label={t('contracts.plan.mode')}
+        options={MODES.map(value => ({
+          value,
+          label: t(`contracts.plan.modes.${value}`),
+        }))}
+        value={editor.mode}
+        onChange={editor.changeMode}
+      />
       <View className="gap-3">
         {editor.fields.map((row, index) => (
           <PlanRowCard key={row.id} editor={editor} row={row} index={index} />

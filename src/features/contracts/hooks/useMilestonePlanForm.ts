@@ -153,7 +153,7 @@ export function useMilestonePlanForm(source: PlanSource) {
             .filter(row => !row.isLocked)
             .map(row => Number(row.value))
             .join('/')
-        : null,
+        : '',
     changeMode,
     applySplit,
     addRow,

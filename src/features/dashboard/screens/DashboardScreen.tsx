@@ -25,8 +25,8 @@ import { useDashboard } from '../hooks/useDashboardQueries';
 
 const skeleton = (
   <>
-    <Skeleton className="h-40 rounded-2xl" />
-    <Skeleton className="h-44 rounded-2xl" />
+    <Skeleton className="h-40 !rounded-2xl" />
+    <Skeleton className="h-44 !rounded-2xl" />
     <RowsSkeleton count={3} />
   </>
 );

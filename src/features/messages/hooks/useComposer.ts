@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { getErrorMessage } from '@/shared/infrastructure/api';
 import { useRecordWriter } from '@/shared/infrastructure/queue';
 import { useCurrentUser } from '@/shared/infrastructure/session';
-import { showToast } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import { messageResource } from '../api';
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -35,7 +34,7 @@ export function useComposer(projectId: string) {
       });
     } catch (error) {
       setText(laterText => text + laterText);
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
     }
   }
 

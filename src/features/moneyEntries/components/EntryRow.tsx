@@ -2,6 +2,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMoney, formatRelativeDay } from '@/shared/i18n/format';
+import { joinCaption } from '@/shared/i18n/joinCaption';
 import type { Schemas } from '@/shared/infrastructure/api';
 import { useStackNavigation } from '@/shared/navigation';
 import { Icon, PendingPill, Pill, Row, Text } from '@/shared/ui';
@@ -34,7 +35,7 @@ export function EntryRow({ entry, project }: Props) {
     <Row
       {...CATEGORY_ICONS[entry.category]}
       title={getEntryTitle(entry)}
-      caption={captionParts.filter(Boolean).join(' · ')}
+      caption={joinCaption(captionParts)}
       trailing={
         <>
           <View className="flex-row items-center gap-1.5">

@@ -34,7 +34,7 @@ import { ProjectMarginCard } from './ProjectMarginCard';
 
 const skeleton = (
   <>
-    <Skeleton className="h-[170px] rounded-2xl" />
+    <Skeleton className="h-[170px] !rounded-2xl" />
     <RowsSkeleton count={4} />
   </>
 );

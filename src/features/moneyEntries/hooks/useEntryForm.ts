@@ -4,10 +4,11 @@ import { usePrepareMedia } from '@/features/media';
 import type { Project } from '@/features/projects';
 import { getToday } from '@/shared/domain/calendarDate';
 import { useZodForm } from '@/shared/forms';
-import { getErrorMessage, type Upload } from '@/shared/infrastructure/api';
+import { type Upload } from '@/shared/infrastructure/api';
 import { useRecordWriter } from '@/shared/infrastructure/queue';
 import { useStackNavigation } from '@/shared/navigation';
 import { showToast, useConfirm } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import { entryResource } from '../api';
 import {
   CATEGORIES,
@@ -68,7 +69,7 @@ export function useEntryForm(options: EntryFormOptions) {
       showToast(t('moneyEntries.deleted'));
       return true;
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
       return false;
     }
   }

@@ -4,13 +4,9 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {
-  api,
-  getErrorMessage,
-  type Schemas,
-} from '@/shared/infrastructure/api';
+import { api, type Schemas } from '@/shared/infrastructure/api';
 import { queryKeys } from '@/shared/infrastructure/query';
-import { showToast } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 
 export type Preference = Schemas['NotificationPreferenceResponse'];
 
@@ -39,7 +35,7 @@ export function useNotificationPreferences() {
     },
     onError(error, { previous }) {
       cachePreference(previous);
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
       void queryClient.invalidateQueries(preferencesQuery);
     },
   });

@@ -3,7 +3,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { formatFullDate } from '@/shared/i18n/format';
-import { getErrorMessage } from '@/shared/infrastructure/api';
 import {
   needsUser,
   usePendingWrite,
@@ -12,6 +11,7 @@ import {
 } from '@/shared/infrastructure/queue';
 import { useStackNavigation } from '@/shared/navigation';
 import { ActionSheet, showToast, useConfirm } from '@/shared/ui';
+import { showErrorToast } from '@/shared/ui/showErrorToast';
 import { describeProgress, type Report, reportResource } from '../api';
 import { isEditable } from '../hooks/useReports';
 
@@ -39,7 +39,7 @@ export function ReportActionsSheet({ report, onClose }: Props) {
     if (isConfirmed) {
       await deleteRecord(report).then(
         () => showToast(t('reports.deletion.done')),
-        error => showToast(getErrorMessage(error), { isError: true }),
+        showErrorToast,
       );
     }
   }
