@@ -1,30 +1,23 @@
-"""The Socket.IO server: its handshake, its access checks and the decorator of its events."""
+"""The Socket.IO server: its handshake and its periodic access checks."""
 
 import logging
 import time
-from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass
-from http import HTTPStatus
-from typing import Any, Literal, TypeVar
+from typing import Any, Literal, Protocol, cast
 from urllib.parse import urlsplit
 
 from flask import Flask, current_app, request, session
 from flask.ctx import AppContext
-from flask_babel import force_locale
 from flask_jwt_extended import decode_token
-from flask_socketio import disconnect, join_room
-from limits import parse
-from pydantic import ValidationError
+from flask_socketio import join_room
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
-from werkzeug.exceptions import TooManyRequests
 
 from plomada.auth.models import User
 from plomada.auth.sessions import authenticate_token
 from plomada.core.database import db
-from plomada.core.errors import ServiceUnavailableError, UnauthorizedError
-from plomada.core.rate_limits import limiter
+from plomada.core.errors import UnauthorizedError
 from plomada.core.realtime import (
     get_project_room,
     get_socket_server,
@@ -33,17 +26,12 @@ from plomada.core.realtime import (
     socketio,
     unregister_socket,
 )
-from plomada.core.schemas import RequestSchema, ResponseSchema
 from plomada.core.socket_manager import SocketManager
-from plomada.core.transaction import commit_transaction
-from plomada.core.validation import convert_validation_error
 from plomada.projects.access import select_visible_project_ids
 
 MAX_EVENT_BYTES = 64 * 1024
 ACCESS_CHECK_INTERVAL_SECONDS = 60.0
 
-RequestT = TypeVar("RequestT", bound=RequestSchema)
-EventHandler = Callable[[User, RequestT], ResponseSchema]
 
 logger = logging.getLogger(__name__)
 
@@ -54,8 +42,14 @@ class SocketOptions:
     extra_origins: tuple[str, ...] = ()
 
 
+class SocketRequest(Protocol):
+    """Flask-SocketIO adds `sid` to the request of each event."""
+
+    sid: str
+
+
 def _get_socket_id() -> str:
-    return str(request.sid)  # type: ignore[attr-defined]
+    return cast(SocketRequest, request).sid
 
 
 def _list_allowed_rooms(user: User) -> list[str]:
@@ -74,7 +68,8 @@ def _has_access(socket_id: str, token: str) -> bool:
 
 def _watch_access(context: AppContext, socket_id: str, token: str, expires_at: float) -> None:
     """Disconnect when `token` expires, or after a revocation that Redis did not deliver."""
-    server = get_socket_server()
+    with context:
+        server = get_socket_server()
     while True:
         server.sleep(min(ACCESS_CHECK_INTERVAL_SECONDS, max(expires_at - time.time(), 1)))
         if not server.manager.is_connected(socket_id, "/"):
@@ -107,60 +102,10 @@ def accept_socket(auth: object = None) -> bool:
 
 
 @socketio.on("disconnect")
-def forget_socket(_reason: object = None) -> None:
+def handle_disconnect(_reason: object = None) -> None:
     # A stale entry is harmless, and expires with the registry.
     with suppress(RedisError):
         unregister_socket(session["user_id"], _get_socket_id())
-
-
-def _check_rate_limit(user: User, event: str, rate_limit: str) -> None:
-    try:
-        is_within_limit = limiter.limiter.hit(parse(rate_limit), event, str(user.id))
-    except RedisError as error:
-        raise ServiceUnavailableError from error
-    if not is_within_limit:
-        raise TooManyRequests
-
-
-def _parse_payload(request_type: type[RequestT], payload: object) -> RequestT:
-    try:
-        return request_type.model_validate(payload)
-    except ValidationError as error:
-        raise convert_validation_error(error) from error
-
-
-def socket_endpoint(
-    event: str, request_type: type[RequestT], rate_limit: str
-) -> Callable[[EventHandler[RequestT]], EventHandler[RequestT]]:
-    """Handle `event` like a route: check the token and `rate_limit`, validate, and commit.
-
-    The acknowledgement is the `{status, body}` that a route would answer. A socket whose token is
-    no longer valid is disconnected instead.
-    """
-
-    def decorate(handler: EventHandler[RequestT]) -> EventHandler[RequestT]:
-        @socketio.on(event)
-        def handle_event(payload: object = None, *_extra: object) -> dict[str, object] | None:
-            try:
-                user, _session_id = authenticate_token(session["token"])
-            except UnauthorizedError:
-                disconnect()
-                return None
-
-            with force_locale(user.language):
-                try:
-                    _check_rate_limit(user, event, rate_limit)
-                    result = handler(user, _parse_payload(request_type, payload))
-                    commit_transaction()
-                except Exception as error:
-                    # Raises again an error that the application has no handler for.
-                    response = current_app.make_response(current_app.handle_user_exception(error))
-                    return {"status": response.status_code, "body": response.json}
-            return {"status": HTTPStatus.OK, "body": result.model_dump(mode="json")}
-
-        return handler
-
-    return decorate
 
 
 def init_sockets(app: Flask, redis_url: str, options: SocketOptions) -> None:

@@ -1,11 +1,8 @@
-from sqlalchemy import select
-
 from plomada.budgets.drafts import get_next_version, replace_lines
 from plomada.budgets.models import ApprovalChannel, Budget, BudgetKind, BudgetState
 from plomada.budgets.schemas import BudgetLineRequest
 from plomada.budgets.service import mark_as_approved, mark_as_sent
-from plomada.core.database import assign_fields, db
-from plomada.notifications.models import Notification
+from plomada.core.database import assign_fields
 from tests.support.factories import save_record
 
 # 1,000.00 plus 210.00 of VAT.
@@ -34,7 +31,3 @@ def create_budget(project, state=BudgetState.DRAFT, lines=None, kind=BudgetKind.
         mark_as_approved(budget, project.company.owner, ApprovalChannel.PAPER)
     assign_fields(budget, {"state": state} | fields)
     return save_record(budget)
-
-
-def list_notification_titles(user):
-    return db.session.scalars(select(Notification.title).filter_by(user_id=user.id)).all()

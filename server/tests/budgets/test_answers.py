@@ -2,7 +2,8 @@ import pytest
 
 from plomada.budgets.models import BudgetState
 from plomada.projects.models import ProjectStatus
-from tests.budgets.factories import create_budget, list_notification_titles
+from tests.budgets.factories import create_budget
+from tests.notifications.factories import list_notification_titles
 from tests.support.api import send_concurrently
 
 

@@ -6,7 +6,8 @@ from plomada.budgets.models import BudgetState
 from plomada.budgets.signals import budget_sending
 from plomada.core.errors import ConflictError
 from plomada.projects.models import ProjectStatus
-from tests.budgets.factories import create_budget, list_notification_titles
+from tests.budgets.factories import create_budget
+from tests.notifications.factories import list_notification_titles
 from tests.support.api import send_concurrently
 from tests.support.factories import create_project
 

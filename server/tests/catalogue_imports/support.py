@@ -1,10 +1,10 @@
-from contextvars import Context
 from pathlib import Path
 
 from sqlalchemy import select
 
 from plomada.catalogue.models import Product
 from plomada.core.database import db
+from tests.media.factories import put_file
 
 FIXTURE_DIRECTORY = Path(__file__).with_name("fixtures")
 HEADER = "supplier,SKU,name,category,unit,list price,discount %"
@@ -25,9 +25,7 @@ def analyze_import(operator, job, **options):
 
 def preview_file(operator, content, **options):
     target = operator.post("/operator/imports", {"fileName": "list.csv", "size": len(content)}).json
-    Context().run(
-        operator.app.test_client().put, target["url"], data=content, headers=target["headers"]
-    )
+    put_file(operator, target, content)
     return analyze_import(operator, target, **options)
 
 

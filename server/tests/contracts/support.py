@@ -8,7 +8,6 @@ from plomada.contracts.tasks import get_gateway
 from plomada.core.database import db
 from plomada.core.redis import get_redis
 from plomada.money_entries.models import MoneyEntry
-from plomada.notifications.models import Notification
 from tests.budgets.factories import create_budget
 
 WEBHOOK_PATH = "/payment-webhooks"
@@ -61,11 +60,6 @@ def list_entry_amounts(project):
 def list_debited_amounts():
     """Return what the fake bank was asked to debit."""
     return get_redis().hvals(DEBITS_KEY)
-
-
-def list_notification_titles(user):
-    titles = select(Notification.title).where(Notification.user_id == user.id)
-    return db.session.scalars(titles.order_by(Notification.created_at)).all()
 
 
 def create_change_order(project, amount, **fields):

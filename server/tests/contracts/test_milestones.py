@@ -3,10 +3,10 @@ import pytest
 from plomada.contracts.models import MilestoneState
 from tests.contracts.support import (
     list_attempts,
-    list_notification_titles,
     post_action,
     record_payment,
 )
+from tests.notifications.factories import list_notification_titles
 
 REASON = {"reason": "The grout is cracked."}
 EXPECTED_TARGETS = {

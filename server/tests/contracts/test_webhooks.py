@@ -12,11 +12,11 @@ from tests.contracts.support import (
     WEBHOOK_PATH,
     build_webhook,
     list_entry_amounts,
-    list_notification_titles,
     send_event,
     send_outcome,
     start_debit,
 )
+from tests.notifications.factories import list_notification_titles
 
 
 def test_confirmation_pays_the_milestone_with_one_entry(anonymous, project, milestone, attempt):

@@ -1,5 +1,8 @@
+from sqlalchemy import select
+
+from plomada.core.database import db
 from plomada.core.transaction import commit_transaction
-from plomada.notifications.models import NotificationCategory
+from plomada.notifications.models import Notification, NotificationCategory
 from plomada.notifications.service import notify_user
 
 
@@ -14,3 +17,8 @@ def list_notifications(caller):
 
 def count_unread(caller):
     return caller.get("/notifications/unread-count").json["count"]
+
+
+def list_notification_titles(user):
+    titles = select(Notification.title).where(Notification.user_id == user.id)
+    return db.session.scalars(titles.order_by(Notification.created_at)).all()

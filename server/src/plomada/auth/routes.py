@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from flask import Blueprint
 
-from plomada.auth import service
+from plomada.auth import commands, service
 from plomada.auth.context import get_current_session_id, get_current_user
 from plomada.auth.models import Role, User
 from plomada.auth.rate_limits import (
@@ -26,6 +26,7 @@ from plomada.core.localization import get_request_language
 from plomada.core.rate_limits import limit_by_address
 
 blueprint = Blueprint("auth", __name__)
+blueprint.register_blueprint(commands.blueprint)
 
 
 def build_session_response(user: User, token: str) -> SessionResponse:

@@ -1,4 +1,4 @@
-"""What each party is told about a budget."""
+"""The recipients and the text of each budget notification."""
 
 from flask_babel import lazy_gettext
 from flask_babel.speaklater import LazyString

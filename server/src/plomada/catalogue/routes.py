@@ -4,7 +4,7 @@ from http import HTTPStatus
 from flask import Blueprint
 
 from plomada.auth.models import Role
-from plomada.catalogue import commands, facets, products, search, suppliers
+from plomada.catalogue import facets, products, search, suppliers
 from plomada.catalogue.models import Supplier
 from plomada.catalogue.schemas import (
     ProductCategoryResponse,
@@ -20,7 +20,6 @@ from plomada.core.endpoint import endpoint
 from plomada.core.pagination import Page
 
 blueprint = Blueprint("catalogue", __name__)
-blueprint.register_blueprint(commands.blueprint)
 
 
 @blueprint.get("/products")

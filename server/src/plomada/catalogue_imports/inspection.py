@@ -1,4 +1,4 @@
-"""Works out how to read a table, and what only the operator can decide."""
+"""Detection of a table's columns and number format, and of what stays ambiguous."""
 
 from dataclasses import dataclass
 from itertools import islice
@@ -11,7 +11,7 @@ from plomada.catalogue_imports.columns import (
     match_headings,
 )
 from plomada.catalogue_imports.errors import shorten_value
-from plomada.catalogue_imports.numbers import DecimalMark, NumberSurvey
+from plomada.catalogue_imports.numbers import DecimalMark, NumberFormatDetector
 from plomada.catalogue_imports.schemas import (
     ImportColumnResponse,
     ImportInspectionResponse,
@@ -48,13 +48,13 @@ def _describe_columns(table: Table, indexes: ColumnIndexes) -> list[ImportColumn
     return columns
 
 
-def _survey_numbers(table: Table, indexes: ColumnIndexes) -> NumberSurvey:
-    survey = NumberSurvey()
+def _detect_number_format(table: Table, indexes: ColumnIndexes) -> NumberFormatDetector:
+    detector = NumberFormatDetector()
     collectors = [
         (indexes[field], add_value)
         for field, add_value in [
-            (ImportField.LIST_PRICE, survey.add_price),
-            (ImportField.DISCOUNT_PCT, survey.add_discount),
+            (ImportField.LIST_PRICE, detector.add_price),
+            (ImportField.DISCOUNT_PCT, detector.add_discount),
         ]
         if field in indexes
     ]
@@ -62,7 +62,7 @@ def _survey_numbers(table: Table, indexes: ColumnIndexes) -> NumberSurvey:
         for index, add_value in collectors:
             if index < len(cells):
                 add_value(cells[index])
-    return survey
+    return detector
 
 
 def inspect_table(table: Table, options: ImportOptions) -> Inspection:
@@ -74,7 +74,7 @@ def inspect_table(table: Table, options: ImportOptions) -> Inspection:
         matches = {field: [index] for index, field in enumerate(column_fields) if field}
     indexes = {field: candidates[0] for field, candidates in matches.items()}
     provided_fields = indexes.keys() | options.get_defaults().keys()
-    survey = _survey_numbers(table, indexes)
+    detector = _detect_number_format(table, indexes)
 
     report = ImportInspectionResponse(
         row_count=row_count,
@@ -83,8 +83,8 @@ def inspect_table(table: Table, options: ImportOptions) -> Inspection:
             field for field in REQUIRED_FIELDS + DEFAULTABLE_FIELDS if field not in provided_fields
         ],
         contested_fields=[field for field, candidates in matches.items() if len(candidates) > 1],
-        decimal_mark_doubt=survey.find_decimal_mark_doubt(),
-        discount_scale_doubt=survey.find_discount_scale_doubt(),
+        decimal_mark_doubt=detector.find_decimal_mark_doubt(),
+        discount_scale_doubt=detector.find_discount_scale_doubt(),
     )
     needs_input = bool(
         report.missing_fields
@@ -92,4 +92,4 @@ def inspect_table(table: Table, options: ImportOptions) -> Inspection:
         or (report.decimal_mark_doubt and not options.decimal_mark)
         or (report.discount_scale_doubt and not options.discount_scale)
     )
-    return Inspection(report, options.decimal_mark or survey.get_decimal_mark(), needs_input)
+    return Inspection(report, options.decimal_mark or detector.get_decimal_mark(), needs_input)

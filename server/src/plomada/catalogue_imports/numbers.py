@@ -40,11 +40,11 @@ def parse_number(text: str, symbol: re.Pattern[str], mark: DecimalMark) -> Decim
     return Decimal(f"{match[1]}{re.sub('[., ]', '', match[2])}.{match[3] or 0}")
 
 
-class NumberSurvey:
-    """Collects what a file's prices and discounts reveal about how it writes numbers."""
+class NumberFormatDetector:
+    """Infers the decimal mark and the discount scale from a file's prices and discounts."""
 
     def __init__(self) -> None:
-        self.proof_by_mark: dict[DecimalMark, str] = {}
+        self.example_by_mark: dict[DecimalMark, str] = {}
         self.ambiguous_number: str | None = None
         self.fraction_example: str | None = None
         self.has_percent_discount = False
@@ -54,7 +54,7 @@ class NumberSurvey:
         with_point = parse_number(text, symbol, DecimalMark.POINT)
         if (with_comma is None) != (with_point is None):
             mark = DecimalMark.POINT if with_comma is None else DecimalMark.COMMA
-            self.proof_by_mark.setdefault(mark, text)
+            self.example_by_mark.setdefault(mark, text)
         elif with_comma != with_point:
             self.ambiguous_number = self.ambiguous_number or text
         return with_point if with_comma is None else with_comma
@@ -70,13 +70,13 @@ class NumberSurvey:
             self.has_percent_discount = True
 
     def get_decimal_mark(self) -> DecimalMark:
-        return next(iter(self.proof_by_mark), DecimalMark.POINT)
+        return next(iter(self.example_by_mark), DecimalMark.POINT)
 
     def find_decimal_mark_doubt(self) -> str | None:
         """Return the numbers that leave the decimal mark open, or None if it is settled."""
-        if len(self.proof_by_mark) > 1:
-            return " · ".join(self.proof_by_mark.values())
-        return None if self.proof_by_mark else self.ambiguous_number
+        if len(self.example_by_mark) > 1:
+            return " · ".join(self.example_by_mark.values())
+        return None if self.example_by_mark else self.ambiguous_number
 
     def find_discount_scale_doubt(self) -> str | None:
         """Return a discount such as 0.2 if every discount could be a fraction of 1."""

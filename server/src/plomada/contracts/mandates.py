@@ -11,7 +11,7 @@ from plomada.contracts.collection import (
 )
 from plomada.contracts.gateway import GatewayRefusalError, GatewayUnavailableError, MandateEvent
 from plomada.contracts.models import OPEN_MANDATE_STATUSES, Contract, Mandate, MandateStatus
-from plomada.contracts.notifications import announce_mandate_status, emit_contract_update
+from plomada.contracts.notifications import emit_contract_update, notify_of_mandate_status
 from plomada.contracts.schemas import MandateRequest
 from plomada.contracts.tasks import cancel_gateway_mandate, get_gateway
 from plomada.core.database import db
@@ -58,7 +58,7 @@ def _change_status(mandate: Mandate, status: MandateStatus) -> bool:
     if mandate.status not in OPEN_MANDATE_STATUSES or mandate.status is status:
         return False
     mandate.status = status
-    announce_mandate_status(mandate)
+    notify_of_mandate_status(mandate)
     return True
 
 

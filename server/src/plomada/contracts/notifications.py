@@ -1,4 +1,4 @@
-"""Who is told about each change to a contract, and in which words."""
+"""The recipients and the text of each contract notification."""
 
 import uuid
 from collections.abc import Callable
@@ -46,7 +46,7 @@ def emit_contract_update(contract: Contract) -> None:
     emit_to_project(contract.project_id, "milestone:updated")
 
 
-def announce_milestone_event(milestone: Milestone, event: MilestoneEvent) -> None:
+def notify_of_milestone_event(milestone: Milestone, event: MilestoneEvent) -> None:
     emit_contract_update(milestone.contract)
     if event.action not in MILESTONE_NOTIFICATIONS:
         return
@@ -62,13 +62,13 @@ def announce_milestone_event(milestone: Milestone, event: MilestoneEvent) -> Non
         notify(project, NotificationCategory.PAYMENT, title, body, milestone.id)
 
 
-def announce_milestone_plan(contract: Contract, title: LazyString) -> None:
+def notify_of_milestone_plan(contract: Contract, title: LazyString) -> None:
     emit_contract_update(contract)
     body = lazy_gettext("See the milestones of %(project)s.", project=contract.project.name)
     notify_members(contract.project, NotificationCategory.PAYMENT, title, body)
 
 
-def announce_mandate_status(mandate: Mandate) -> None:
+def notify_of_mandate_status(mandate: Mandate) -> None:
     emit_contract_update(mandate.contract)
     project, title = mandate.contract.project, MANDATE_TITLES[mandate.status]
     body = lazy_gettext(

@@ -12,7 +12,7 @@ from plomada.budgets.service import supersede_sent_budgets
 from plomada.contracts.access import find_contract
 from plomada.contracts.deposits import apply_deposits
 from plomada.contracts.models import Contract, Milestone
-from plomada.contracts.notifications import announce_milestone_plan, format_euros
+from plomada.contracts.notifications import format_euros, notify_of_milestone_plan
 from plomada.contracts.schemas import MilestoneRequest, NewContractRequest
 from plomada.contracts.transitions import build_stale_milestone_error
 from plomada.core.arithmetic import ZERO
@@ -59,7 +59,7 @@ def create_contract(project: Project, request: NewContractRequest) -> Contract:
     db.session.add(contract)
     db.session.flush()
     supersede_sent_budgets(project)
-    announce_milestone_plan(contract, lazy_gettext("Your contract is ready"))
+    notify_of_milestone_plan(contract, lazy_gettext("Your contract is ready"))
     if request.should_apply_deposits:
         apply_deposits(contract)
     return contract
@@ -99,4 +99,4 @@ def replace_milestones(contract: Contract, requests: Sequence[MilestoneRequest])
         elif not milestone.is_editable:
             raise _build_locked_error(milestone)
     contract.milestones = milestones
-    announce_milestone_plan(contract, lazy_gettext("The payment plan changed"))
+    notify_of_milestone_plan(contract, lazy_gettext("The payment plan changed"))

@@ -11,7 +11,7 @@ from plomada.auth.models import Role, User
 from plomada.contracts.models import Milestone, MilestoneEvent
 from plomada.contracts.models import MilestoneAction as Action
 from plomada.contracts.models import MilestoneState as State
-from plomada.contracts.notifications import announce_milestone_event
+from plomada.contracts.notifications import notify_of_milestone_event
 from plomada.core.database import get_current_time
 from plomada.core.errors import ConflictError
 from plomada.projects.models import ProjectStatus
@@ -113,4 +113,4 @@ def apply_transition(
         milestone.state_changed_at = get_current_time()
     event = MilestoneEvent(action=action, actor=actor, amount=amount, reason=reason)
     milestone.events.append(event)
-    announce_milestone_event(milestone, event)
+    notify_of_milestone_event(milestone, event)

@@ -4,6 +4,7 @@ import uuid
 from datetime import timedelta
 from typing import cast
 
+from flask import current_app
 from flask_socketio import SocketIO
 
 from plomada.core.redis import get_redis
@@ -23,7 +24,7 @@ class ProjectEvent(ResponseSchema):
 
 
 def get_socket_server() -> Server:
-    return cast(Server, socketio.server)  # type: ignore[attr-defined]
+    return cast(Server, current_app.extensions["socketio"].server)
 
 
 def get_project_room(project_id: uuid.UUID) -> str:

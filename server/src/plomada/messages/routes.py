@@ -5,6 +5,7 @@ from flask import Blueprint
 from plomada.auth.context import get_current_user
 from plomada.auth.models import Role, User
 from plomada.core.endpoint import endpoint
+from plomada.core.socket_endpoint import socket_endpoint
 from plomada.messages import read_marks, service
 from plomada.messages.schemas import (
     MessageListResponse,
@@ -16,7 +17,6 @@ from plomada.messages.schemas import (
     UnreadMessagesResponse,
 )
 from plomada.projects.access import get_project, lock_project
-from plomada.sockets import socket_endpoint
 
 SEND_RATE_LIMIT = "120/minute"
 

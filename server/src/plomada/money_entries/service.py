@@ -6,8 +6,8 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from plomada.auth.models import User
 from plomada.budgets.models import Budget, BudgetState
+from plomada.budgets.service import has_contract
 from plomada.companies.models import Company
-from plomada.contracts.models import Contract
 from plomada.core.arithmetic import ZERO
 from plomada.core.database import assign_fields, db, get_one, get_one_for_update
 from plomada.core.errors import ConflictError, InvalidInputError
@@ -54,10 +54,9 @@ def _lock_manual_entry(user: User, entry_id: uuid.UUID) -> MoneyEntry:
     return entry
 
 
-def _check_category(project_id: uuid.UUID, category: EntryCategory) -> None:
+def _check_category(project: Project, category: EntryCategory) -> None:
     """Under a contract, a client's payment goes through a milestone, so that it counts once."""
-    has_contract = select(exists().where(Contract.project_id == project_id))
-    if category is EntryCategory.CLIENT_PAYMENT and db.session.scalar(has_contract):
+    if category is EntryCategory.CLIENT_PAYMENT and has_contract(project):
         message = _(
             "This project now has a contract. Enter this payment with Record payment, "
             "so that it counts towards a milestone, and then discard this entry."
@@ -87,7 +86,7 @@ def create_entry(user: User, project_id: uuid.UUID, request: NewMoneyEntryReques
     project = lock_project(user, project_id)
     if stored_entry := find_replayed_record(select_project_entries(project), request.id):
         return stored_entry
-    _check_category(project.id, request.category)
+    _check_category(project, request.category)
     entry = MoneyEntry(project_id=project.id, **request.model_dump(exclude={"receipt_id"}))
     db.session.add(entry)
     db.session.flush()
@@ -99,7 +98,7 @@ def create_entry(user: User, project_id: uuid.UUID, request: NewMoneyEntryReques
 def update_entry(user: User, entry_id: uuid.UUID, request: MoneyEntryRequest) -> MoneyEntry:
     entry = _lock_manual_entry(user, entry_id)
     if request.category is not entry.category:
-        _check_category(entry.project_id, request.category)
+        _check_category(entry.project, request.category)
     assign_fields(entry, request.model_dump(exclude={"receipt_id"}))
     _set_receipt(user, entry, request.receipt_id)
     _emit_change(user, entry)

@@ -56,8 +56,7 @@ class ProjectResponse(ResponseSchema):
     income: Decimal
     expenses: Decimal
 
-    @computed_field  # type: ignore[prop-decorator]
-    @property
+    @computed_field
     def margin_pct(self) -> Decimal | None:
         return calculate_margin_pct(self.income, self.expenses)
 
