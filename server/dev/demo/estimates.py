@@ -7,12 +7,12 @@ from PIL import Image, ImageDraw
 
 from dev.demo.catalogue import get_demo_product
 from dev.demo.firm import DemoFirm
+from dev.media import store_photo
 from plomada.core.arithmetic import round_money
 from plomada.core.units import Unit
 from plomada.estimates.schemas import EstimateLineRequest, NewEstimateRequest
 from plomada.estimates.service import create_estimate
 from plomada.media.models import MediaPurpose
-from plomada.media.service import store_photo
 
 MARKUP_FACTOR = Decimal("1.3")
 

@@ -10,10 +10,10 @@ from PIL import Image, ImageDraw, ImageFont
 from sqlalchemy import select
 
 from dev.demo.firm import DemoFirm, get_time_on
+from dev.media import store_photo
 from plomada.core.arithmetic import ZERO, round_money
 from plomada.core.database import db
 from plomada.media.models import MediaPurpose
-from plomada.media.service import store_photo
 from plomada.money_entries.models import EntryCategory, EntryKind, MoneyEntry
 from plomada.money_entries.periods import get_month_range, get_month_start
 from plomada.projects.models import Project

@@ -1,7 +1,6 @@
 """Progress reports, with generated photos and a generated video."""
 
 import io
-import uuid
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import cache
@@ -11,11 +10,10 @@ from PIL import Image
 
 from dev.demo.firm import DemoFirm, ProjectPlan, get_time_on
 from dev.demo.textures import render_texture
+from dev.media import store_photo, store_video
 from plomada.auth.models import User
 from plomada.core.database import db
-from plomada.media.models import Media, MediaPurpose, MediaType
-from plomada.media.objects import store_thumbnail
-from plomada.media.service import create_media, store_photo
+from plomada.media.models import Media, MediaPurpose
 from plomada.projects.models import Project, ProjectStatus
 from plomada.reports.models import Report
 from plomada.reports.service import add_report_media
@@ -67,8 +65,7 @@ def _render_photo(texture: str) -> bytes:
     return content.getvalue()
 
 
-def _store_video(owner: User, texture: str) -> Media:
-    """Store a video that pans across `texture`."""
+def _store_panning_video(owner: User, texture: str) -> Media:
     surface, content = Image.open(io.BytesIO(_render_photo(texture))), io.BytesIO()
     with av.open(content, "w", format="mp4") as container:
         stream = container.add_stream("h264", VIDEO_FRAME_RATE, {"preset": "ultrafast"})
@@ -77,14 +74,11 @@ def _store_video(owner: User, texture: str) -> Media:
             view = surface.crop((index * 3, 0, index * 3 + VIDEO_WIDTH, VIDEO_HEIGHT))
             container.mux(stream.encode(av.VideoFrame.from_image(view)))
         container.mux(stream.encode())
-    video = create_media(owner, uuid.uuid4(), MediaPurpose.REPORT, MediaType.VIDEO, content)
-    video.is_attached = True
-    store_thumbnail(video)
-    return video
+    return store_video(owner, MediaPurpose.REPORT, content)
 
 
 def _store_stage_media(owner: User, stage: Stage) -> list[Media]:
-    videos = [_store_video(owner, stage.video_texture)] if stage.video_texture else []
+    videos = [_store_panning_video(owner, stage.video_texture)] if stage.video_texture else []
     photos = map(_render_photo, stage.photo_textures)
     return videos + [store_photo(owner, MediaPurpose.REPORT, photo) for photo in photos]
 

@@ -1,6 +1,5 @@
 import io
 import tomllib
-import uuid
 from pathlib import Path
 
 from PIL import Image
@@ -9,10 +8,9 @@ from dev.demo.firm import DemoFirm
 from dev.demo.textures import render_texture
 from dev.demo.training_diagrams import render_diagram
 from dev.demo.training_video import render_tile_setting_video
+from dev.media import store_photo, store_video
 from plomada.core.database import db
-from plomada.media.models import Media, MediaPurpose, MediaType
-from plomada.media.objects import store_thumbnail
-from plomada.media.service import create_media, store_photo
+from plomada.media.models import Media, MediaPurpose
 from plomada.training.models import Course, Lesson, LessonImage
 from plomada.training.service import set_lesson_progress
 
@@ -28,20 +26,12 @@ def _store_image(firm: DemoFirm, image: Image.Image) -> Media:
     return store_photo(firm.operator, MediaPurpose.LESSON, content.getvalue())
 
 
-def _store_video(firm: DemoFirm) -> Media:
-    content = render_tile_setting_video()
-    video = create_media(firm.operator, uuid.uuid4(), MediaPurpose.LESSON, MediaType.VIDEO, content)
-    video.is_attached = True
-    store_thumbnail(video)
-    return video
-
-
 def _build_lesson(
     firm: DemoFirm, title: str, body: str, diagram: str | None = None, has_video: bool = False
 ) -> Lesson:
     lesson = Lesson(title=title, body=body, is_published=True)
     if has_video:
-        lesson.video = _store_video(firm)
+        lesson.video = store_video(firm.operator, MediaPurpose.LESSON, render_tile_setting_video())
     if diagram:
         lesson.image_links.append(LessonImage(media=_store_image(firm, render_diagram(diagram))))
     return lesson

@@ -7,8 +7,8 @@ from contextvars import Context
 import av
 from PIL import Image
 
+from dev.media import store_photo
 from plomada.media.models import MediaPurpose
-from plomada.media.service import store_photo
 
 VIDEO_LOCATION = "+39.4699-000.3763/"
 

@@ -1,6 +1,5 @@
 """Validated media, as other features use it."""
 
-import io
 import uuid
 from dataclasses import asdict
 from tempfile import TemporaryFile
@@ -15,7 +14,7 @@ from plomada.core.errors import InvalidInputError
 from plomada.core.storage_tasks import delete_stored_objects
 from plomada.core.tasks import enqueue_task
 from plomada.media.models import Media, MediaPurpose, MediaType
-from plomada.media.objects import open_object, store_thumbnail
+from plomada.media.objects import open_object
 from plomada.media.photos import sanitize_photo
 from plomada.media.videos import sanitize_video
 from plomada.services import get_services
@@ -57,14 +56,6 @@ def delete_media(media: Media) -> None:
     """Delete the row now, and its objects once the transaction commits."""
     enqueue_task(delete_stored_objects, media.key_prefix)
     db.session.delete(media)
-
-
-def store_photo(user: User, purpose: MediaPurpose, content: bytes) -> Media:
-    """Store an attached photo with its thumbnail, without an upload or a worker."""
-    media = create_media(user, uuid.uuid4(), purpose, MediaType.PHOTO, io.BytesIO(content))
-    media.is_attached = True
-    store_thumbnail(media)
-    return media
 
 
 def read_media(media: Media) -> bytes:
