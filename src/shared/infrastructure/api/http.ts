@@ -5,7 +5,11 @@ import { toApiError } from './ApiError';
 export const API_PREFIX = '/api/v1';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-type Credentials = { token: string; onUnauthorized: () => void };
+type Credentials = {
+  userId: string;
+  token: string;
+  onUnauthorized: () => void;
+};
 
 let credentials: Credentials | null = null;
 
@@ -17,6 +21,10 @@ export function setApiUrl(apiUrl: string) {
 
 export function setCredentials(nextCredentials: Credentials | null) {
   credentials = nextCredentials;
+}
+
+export function getUserId(): string | undefined {
+  return credentials?.userId;
 }
 
 export function getToken(): string | undefined {

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { FileSystem, LocalFile } from '@/shared/ports';
 import { isRefusal } from './ApiError';
 import { api, type Schemas } from './client';
+import { getUserId } from './http';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 const BASE_TIMEOUT_MS = 60_000;
@@ -34,12 +35,13 @@ async function attemptUpload(
   return api.post('/uploads/{upload_id}/complete', { path: { upload_id: id } });
 }
 
-/** Uploads a file. A failure is retried three times, unless the server refused the file. */
+/** Uploads a file. A failure is retried three times, unless the server refused the file or the user has left. */
 export async function uploadMedia(
   fileSystem: FileSystem,
   upload: Upload,
   onProgress: (fraction: number) => void = () => {},
 ): Promise<Schemas['MediaResponse']> {
+  const userId = getUserId();
   for (const delayMs of RETRY_DELAYS_MS) {
     try {
       return await attemptUpload(fileSystem, upload, onProgress);
@@ -48,6 +50,9 @@ export async function uploadMedia(
         throw error;
       }
       await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+      if (getUserId() !== userId) {
+        throw error;
+      }
     }
   }
   return attemptUpload(fileSystem, upload, onProgress);

@@ -52,6 +52,7 @@ function startSending(
 ) {
   const runner = new QueueRunner(queue, {
     isOnline: () => onlineManager.isOnline(),
+    isSocketConnected: () => socket.connected,
     sendWrite: write => sendWrite(socket, write),
     sendUpload: upload =>
       uploadMedia(fileSystem, upload, fraction =>

@@ -11,6 +11,7 @@ export type ConfirmedRecord = { id: string; revision?: number };
 
 export type RunnerDependencies = {
   isOnline: () => boolean;
+  isSocketConnected: () => boolean;
   /** Resolves to the stored record, or to undefined if the server returns none. */
   sendWrite: (write: QueuedWrite) => Promise<ConfirmedRecord | undefined>;
   sendUpload: (upload: Upload) => Promise<unknown>;
@@ -69,6 +70,9 @@ export class QueueRunner {
     }
   }
 
+  private selectWrite = (writes: QueuedWrite[]) =>
+    findNextWrite(writes, this.dependencies.isSocketConnected());
+
   private canSend() {
     return this.isRunning && !this.backoffTimer && this.dependencies.isOnline();
   }
@@ -98,8 +102,8 @@ export class QueueRunner {
   private async sendWrites() {
     this.isSending = true;
     try {
-      while (this.canSend() && findNextWrite(this.queue.getWrites())) {
-        const write = await this.queue.claim(findNextWrite);
+      while (this.canSend() && this.selectWrite(this.queue.getWrites())) {
+        const write = await this.queue.claim(this.selectWrite);
         if (write && this.isRunning) {
           await this.sendWrite(write);
           this.changedTopics.add(write.topic);
@@ -113,13 +117,16 @@ export class QueueRunner {
     this.flushChanges();
   }
 
+  // Once stopped, this runner's queue may have been replaced, so a late result must not reach the disk.
   private async sendWrite(write: QueuedWrite) {
     try {
       const record = await this.dependencies.sendWrite(write);
-      this.dependencies.onConfirmed(write, record);
-      await this.queue.confirm(write, record?.revision);
+      if (this.isRunning) {
+        this.dependencies.onConfirmed(write, record);
+        await this.queue.confirm(write, record?.revision);
+      }
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (!isRefusal(error) || !this.isRunning) {
         throw error;
       }
       await this.queue.update(write.sequence, () => describeRefusal(error));
@@ -152,11 +159,14 @@ export class QueueRunner {
         completedUploadIds: [...write.completedUploadIds, upload.id],
       });
     } catch (error) {
-      if (!this.isRunning || !this.dependencies.isOnline()) {
+      if (!this.dependencies.isOnline()) {
         return;
       }
       change = () =>
         isRefusal(error) ? describeRefusal(error) : { state: 'uploadFailed' };
+    }
+    if (!this.isRunning) {
+      return;
     }
     // The user may have removed this file from the write meanwhile.
     await this.queue.update(sequence, write =>

@@ -24,13 +24,17 @@ export function listPendingUploads(write: QueuedWrite) {
   );
 }
 
-/** The first write that waits for neither the user, an upload, its parent nor an earlier write to its record. */
-export function findNextWrite(writes: QueuedWrite[]): QueuedWrite | undefined {
+/** The first write that waits for neither the user, an upload, the socket, its parent nor an earlier write to its record. */
+export function findNextWrite(
+  writes: QueuedWrite[],
+  isSocketConnected: boolean,
+): QueuedWrite | undefined {
   const skippedRecordIds = new Set<string>();
   return writes.find(write => {
     const isReady =
       !skippedRecordIds.has(write.record.id) &&
       !needsUser(write) &&
+      (isSocketConnected || 'path' in write.target) &&
       listPendingUploads(write).length === 0 &&
       !isPendingCreation(writes, write.parentId);
     skippedRecordIds.add(write.record.id);

@@ -10,9 +10,6 @@ const HTTP_METHODS = { create: 'post', update: 'put', delete: 'delete' };
 type Acknowledgement = { status: number; body: unknown };
 
 async function sendEvent(socket: Socket, event: string, body: unknown) {
-  if (!socket.connected) {
-    throw new ApiError(null);
-  }
   const acknowledgement = (await socket
     .timeout(REQUEST_TIMEOUT_MS)
     .emitWithAck(event, body)) as Acknowledgement;

@@ -116,3 +116,27 @@ test('200 writes drain with one refetch', async () => {
   expect(queue.getWrites()).toEqual([]);
   expect(onIdle.mock.calls).toEqual([[['projects']]]);
 });
+
+test('a message that waits for the socket lets later writes pass', async () => {
+  const queue = await openQueueWith(
+    ['create', 'message', { target: { event: 'message:send' } }],
+    ['create', 'entry'],
+  );
+
+  startRunner(queue, { isSocketConnected: () => false });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(summarizeWrites(queue)).toEqual(['create message queued']);
+});
+
+test('an upload that ends after the runner has stopped stores nothing', async () => {
+  const queue = await openQueueWith(['create', 'report', { uploads: [PHOTO] }]);
+  const { stopRunner } = startRunner(queue, {
+    sendUpload: () => new Promise<void>(resolve => setTimeout(resolve, 1000)),
+  });
+
+  stopRunner();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(queue.getWrites()[0]?.completedUploadIds).toEqual([]);
+});

@@ -51,6 +51,7 @@ export function startRunner(
 ) {
   const runner = new QueueRunner(queue, {
     isOnline: () => true,
+    isSocketConnected: () => true,
     sendWrite: async () => undefined,
     sendUpload: async () => {},
     onConfirmed: () => {},
