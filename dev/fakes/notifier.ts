@@ -8,6 +8,10 @@ function createTextElement(tagName: string, textContent: string) {
   return Object.assign(document.createElement(tagName), { textContent });
 }
 
+function removeBanner() {
+  document.querySelector('.notification-banner')?.remove();
+}
+
 export const notifier: Notifier = {
   requestPermission: async () => true,
 
@@ -23,10 +27,12 @@ export const notifier: Notifier = {
       banner.remove();
       pressListeners.forEach(listener => listener(data));
     };
-    document.querySelector('.notification-banner')?.remove();
+    removeBanner();
     document.body.append(banner);
     setTimeout(() => banner.remove(), BANNER_DURATION_MS);
   },
+
+  clearNotifications: async () => removeBanner(),
 
   subscribeToPresses(listener) {
     pressListeners.add(listener);

@@ -52,6 +52,7 @@ export function createMemoryServices(isOnline: boolean) {
     notifier: {
       requestPermission: async () => true,
       showNotification: jest.fn(async () => {}),
+      clearNotifications: jest.fn(async () => {}),
       subscribeToPresses: () => () => {},
     },
     DatePicker: props => <View testID="date-picker" {...props} />,

@@ -13,6 +13,7 @@ async function renderWithOpenThread(
   const notifier = {
     requestPermission: jest.fn(async () => true),
     showNotification: jest.fn(async () => {}),
+    clearNotifications: jest.fn(async () => {}),
     subscribeToPresses: jest.fn(() => () => {}),
   };
   const { onNavigate } = await renderScreen(

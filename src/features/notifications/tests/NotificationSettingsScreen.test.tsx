@@ -20,6 +20,7 @@ async function renderSettings(routes: StubRoutes = {}, isGranted = true) {
   const notifier = {
     requestPermission: async () => isGranted,
     showNotification: async () => {},
+    clearNotifications: jest.fn(async () => {}),
     subscribeToPresses: () => () => {},
   };
   const result = await renderScreen(<NotificationSettingsScreen />, {

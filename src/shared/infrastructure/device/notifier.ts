@@ -58,6 +58,8 @@ export const notifier: Notifier = {
     });
   },
 
+  clearNotifications: () => notifee.cancelAllNotifications(),
+
   subscribeToPresses(listener) {
     pressListeners.add(listener);
     const unsubscribeFromEvents = notifee.onForegroundEvent(handleEvent);

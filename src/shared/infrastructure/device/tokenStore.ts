@@ -24,7 +24,8 @@ export const tokenStore: TokenStore = {
       await clearToken();
       return null;
     }
-    const credentials = await getGenericPassword({ service });
+    // Android rejects when its Keystore has lost the key. Signing in again replaces the token.
+    const credentials = await getGenericPassword({ service }).catch(() => null);
     return credentials ? credentials.password : null;
   },
 

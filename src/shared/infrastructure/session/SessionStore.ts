@@ -1,12 +1,14 @@
 import { createStore } from '@/shared/createStore';
 import type { StackRoute } from '@/shared/navigation';
 import type { DeviceServices } from '@/shared/ports';
+import { toastStore } from '@/shared/ui/toast';
 import { api, type Schemas } from '../api';
 import { getToken, setCredentials } from '../api/http';
 import { getCacheKey } from '../query/cachePersistence';
 
 const USER_KEY = 'session/user';
 
+type Session = Schemas['SessionResponse'];
 export type User = Schemas['UserResponse'];
 
 export type SessionState = {
@@ -20,6 +22,7 @@ export type SessionState = {
 /** The signed-in user. The state is null until `restoreSession` resolves. */
 export class SessionStore {
   readonly state = createStore<SessionState | null>(null);
+  private lastStorageTask: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly services: DeviceServices) {}
 
@@ -28,11 +31,12 @@ export class SessionStore {
       this.services.tokenStore.getToken(),
       this.services.keyValueStore.getItem(USER_KEY),
     ]);
-    const isSignedIn = token !== null && userJson !== null;
-    this.applyToken(isSignedIn ? token : null);
-    this.state.setValue({
-      user: isSignedIn ? (JSON.parse(userJson) as User) : null,
-    });
+    if (token === null || userJson === null) {
+      setCredentials(null);
+      this.state.setValue({ user: null });
+    } else {
+      this.applySession({ token, user: JSON.parse(userJson) as User });
+    }
   }
 
   isSignedIn(userId: string): boolean {
@@ -40,19 +44,22 @@ export class SessionStore {
   }
 
   /** Signs in, or replaces the token of the current user. */
-  startSession = async (
-    { token, user }: Schemas['SessionResponse'],
-    initialRoute?: StackRoute,
-  ) => {
-    this.applyToken(token);
-    await this.services.tokenStore.setToken(token);
-    await this.services.keyValueStore.setItem(USER_KEY, JSON.stringify(user));
-    this.state.setValue({ user, initialRoute });
+  startSession = async (session: Session, initialRoute?: StackRoute) => {
+    this.applySession(session, initialRoute);
+    await this.storeInOrder(async ({ tokenStore, keyValueStore }) => {
+      await keyValueStore.setItem(USER_KEY, JSON.stringify(session.user));
+      await tokenStore.setToken(session.token);
+    });
   };
 
+  /** Ignores a late response about a user who has left. */
   updateUser = async (user: User) => {
-    await this.services.keyValueStore.setItem(USER_KEY, JSON.stringify(user));
-    this.state.setValue({ user });
+    if (this.isSignedIn(user.id)) {
+      this.state.setValue({ user });
+      await this.storeInOrder(({ keyValueStore }) =>
+        keyValueStore.setItem(USER_KEY, JSON.stringify(user)),
+      );
+    }
   };
 
   renewSession = async () => {
@@ -65,16 +72,19 @@ export class SessionStore {
 
   /** Forgets the session and its caches on this phone. The user's queue stays for their next sign-in. */
   endSession = async (details: Omit<SessionState, 'user'> = {}) => {
-    const { tokenStore, keyValueStore, fileSystem } = this.services;
     const user = this.state.getValue()?.user;
-    this.applyToken(null);
+    setCredentials(null);
+    toastStore.setValue(null);
     this.state.setValue({ ...details, user: null });
-    await Promise.all([
-      tokenStore.clearToken(),
-      keyValueStore.removeItem(USER_KEY),
-      user && keyValueStore.removeItem(getCacheKey(user.id)),
-      fileSystem.clearCache(),
-    ]);
+    await this.storeInOrder(services =>
+      Promise.all([
+        services.tokenStore.clearToken(),
+        services.keyValueStore.removeItem(USER_KEY),
+        user && services.keyValueStore.removeItem(getCacheKey(user.id)),
+        services.fileSystem.clearCache(),
+        services.notifier.clearNotifications(),
+      ]),
+    );
   };
 
   /** Ends the session here at once, and on the server if it is reachable. */
@@ -82,8 +92,16 @@ export class SessionStore {
     await Promise.allSettled([api.post('/auth/logout'), this.endSession()]);
   };
 
-  private applyToken(token: string | null) {
+  private applySession({ token, user }: Session, initialRoute?: StackRoute) {
     const onUnauthorized = () => void this.endSession({ hasExpired: true });
-    setCredentials(token === null ? null : { token, onUnauthorized });
+    setCredentials({ userId: user.id, token, onUnauthorized });
+    this.state.setValue({ user, initialRoute });
+  }
+
+  /** A renewal that is still being stored must not outlast a sign-out. */
+  private storeInOrder(task: (services: DeviceServices) => Promise<unknown>) {
+    const runTask = () => task(this.services);
+    this.lastStorageTask = this.lastStorageTask.then(runTask, runTask);
+    return this.lastStorageTask;
   }
 }

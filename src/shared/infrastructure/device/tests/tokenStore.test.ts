@@ -63,3 +63,11 @@ it('rejects when the keychain does not store the token', async () => {
   jest.mocked(setGenericPassword).mockResolvedValue(false);
   await expect(tokenStore.setToken('token')).rejects.toThrow('did not store');
 });
+
+it('returns null when the token cannot be decrypted', async () => {
+  await tokenStore.setToken('token');
+  jest
+    .mocked(getGenericPassword)
+    .mockRejectedValue(new Error('E_CRYPTO_FAILED'));
+  expect(await tokenStore.getToken()).toBeNull();
+});
