@@ -85,7 +85,10 @@ export function RootNavigator() {
               key={name}
               name={name}
               component={component as ComponentType}
-              options={{ presentation: isModal ? 'fullScreenModal' : 'card' }}
+              // With `card` set explicitly, iOS would push the screen underneath an open modal.
+              options={
+                isModal ? { presentation: 'fullScreenModal' } : undefined
+              }
             />
           ))}
         </Stack.Navigator>

@@ -48,19 +48,25 @@ export function SubmitButton<Input extends FieldValues, Output>({
   );
 }
 
-/** A modal form. It asks before the user leaves typed input, but lets `onSubmit` navigate away. */
-export function FormScreen<Input extends FieldValues, Output>(
-  props: Props<Input, Output> & { action?: ReactNode; footer?: ReactNode },
+/** Asks before going back or swiping back loses typed input, but lets `onSubmit` navigate away. */
+function useDiscardGuard<Input extends FieldValues, Output>(
+  controller: FormController<Input, Output>,
 ) {
-  const { controller, title, subtitle, action, footer, children } = props;
   const navigation = useStackNavigation();
   const confirmDiscard = useConfirmDiscard();
-
   usePreventRemove(controller.isDirty, async ({ data }) => {
     if (controller.isSubmitRunning() || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
+}
+
+/** A modal form. */
+export function FormScreen<Input extends FieldValues, Output>(
+  props: Props<Input, Output> & { action?: ReactNode; footer?: ReactNode },
+) {
+  const { controller, title, subtitle, action, footer, children } = props;
+  useDiscardGuard(controller);
 
   return (
     <Screen header={<Header isModal {...{ title, subtitle, action }} />}>
@@ -80,6 +86,7 @@ export function FormSheet<Input extends FieldValues, Output>(
   props: Props<Input, Output> & { onClose: () => void },
 ) {
   const { controller, title, subtitle, onClose, children } = props;
+  useDiscardGuard(controller);
   return (
     <Sheet
       hasUnsavedInput={controller.isDirty}

@@ -57,7 +57,8 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
           transparent
           statusBarTranslucent
           navigationBarTranslucent
-          animationType="fade"
+          // On iOS, a fade would still be running when the answer closes the modal form below.
+          animationType="none"
           aria-label={question.title}
           onRequestClose={() => answerQuestion(false)}
         >

@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {
   createContext,
@@ -12,11 +13,14 @@ import {
   useCallback,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, type Store, useStore } from '@/shared/createStore';
 import { useConfirmDiscard } from './ConfirmProvider';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -36,8 +40,9 @@ type Props = PropsWithChildren<{
 
 function useAndroidBack(onBack: () => void) {
   const handleBack = useEffectEvent(onBack);
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (Platform.OS === 'android') {
+    if (Platform.OS === 'android' && isFocused) {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => {
@@ -47,7 +52,20 @@ function useAndroidBack(onBack: () => void) {
       );
       return () => subscription.remove();
     }
-  }, []);
+  }, [isFocused]);
+}
+
+/** The library keeps an unmounted sheet's content while it slides out; this stops a second tap. */
+function TouchGuard({
+  isClosingStore,
+  children,
+}: PropsWithChildren<{ isClosingStore: Store<boolean> }>) {
+  const pointerEvents = useStore(isClosingStore) ? 'none' : 'auto';
+  return (
+    <View className="gap-3" style={{ pointerEvents }}>
+      {children}
+    </View>
+  );
 }
 
 /** A bottom sheet that is open while it is mounted, and as tall as its content. */
@@ -64,10 +82,22 @@ export function Sheet({
   const confirmDiscard = useConfirmDiscard();
   const modalRef = useRef<BottomSheetModal>(null);
 
-  useEffect(() => {
+  const hasOpenedRef = useRef(false);
+  const [isClosingStore] = useState(() => createStore(false));
+
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
+    isClosingStore.setValue(false);
+    modal?.present();
+    return () => {
+      isClosingStore.setValue(true);
+      // The library would leave behind a sheet that is unmounted before its first layout.
+      if (!hasOpenedRef.current) {
+        modal?.dismiss();
+      }
+    };
+  }, [isClosingStore]);
 
   async function requestClose() {
     if (!hasUnsavedInput || (await confirmDiscard())) {
@@ -115,6 +145,7 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={() => (hasOpenedRef.current = true)}
       // The closing animation of an unmounted sheet must not close the one that replaced it.
       onDismiss={() => modalRef.current && onClose()}
     >
@@ -142,7 +173,9 @@ export function Sheet({
               className="-mr-2.5"
             />
           </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          <IsInSheetContext value>
+            <TouchGuard isClosingStore={isClosingStore}>{children}</TouchGuard>
+          </IsInSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
