@@ -91,7 +91,10 @@ class Product(Base):
 
 # Orders like `discounted_price`, without its division and rounding.
 SCALED_PRICE = Product.list_price * (100 - Product.discount_pct)
+Index("ix_products_price", SCALED_PRICE)
+Index("ix_products_discount", Product.discount_pct.desc(), Product.id)
 Index("ix_products_category_price", Product.category, SCALED_PRICE)
+Index("ix_products_category_discount", Product.category, Product.discount_pct.desc(), Product.id)
 
 
 class SearchWord(Base):

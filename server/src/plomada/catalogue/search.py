@@ -19,12 +19,24 @@ from plomada.core.database import db
 
 PAGE_SIZE = 30
 
-SORT_ORDERS: dict[ProductSort, list[ColumnElement[Any]]] = {
-    ProductSort.RELEVANCE: [],
-    ProductSort.LOWEST_PRICE: [SCALED_PRICE.asc()],
-    ProductSort.HIGHEST_PRICE: [SCALED_PRICE.desc()],
-    ProductSort.BIGGEST_DISCOUNT: [Product.discount_pct.desc()],
-}
+
+def _build_sort_order(request: ProductSearchQuery) -> list[ColumnElement[Any]]:
+    """Sort by an index only when browsing the whole catalogue or a category.
+
+    Under any other condition, the planner would walk most of that index to find a page of matches.
+    Adding 0 keeps the order and hides the index.
+    """
+    price: ColumnElement[Any] = SCALED_PRICE
+    discount: ColumnElement[Any] = Product.discount_pct.expression
+    if request.query or request.supplier_id or request.finish or request.training_id:
+        price, discount = price + 0, discount + 0
+    orders: dict[ProductSort, list[ColumnElement[Any]]] = {
+        ProductSort.RELEVANCE: [],
+        ProductSort.LOWEST_PRICE: [price.asc()],
+        ProductSort.HIGHEST_PRICE: [price.desc()],
+        ProductSort.BIGGEST_DISCOUNT: [discount.desc()],
+    }
+    return orders[request.sort]
 
 
 def select_available_products(filters: ProductFilterQuery) -> Select[Product]:
@@ -44,7 +56,7 @@ def _fetch_products(
     statement = (
         select_available_products(request)
         .options(contains_eager(Product.supplier).load_only(Supplier.name))
-        .order_by(*SORT_ORDERS[request.sort])
+        .order_by(*_build_sort_order(request))
     )
     if interpretation.supplier_ids:
         statement = statement.where(Product.supplier_id.in_(interpretation.supplier_ids))

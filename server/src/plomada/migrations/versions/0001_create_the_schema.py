@@ -497,11 +497,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
         sa.UniqueConstraint("supplier_id", "sku", name=op.f("uq_products_supplier_id_sku")),
     )
+    op.create_index(
+        "ix_products_category_discount",
+        "products",
+        ["category", sa.literal_column("discount_pct DESC"), "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_products_category_id"), "products", ["category", "id"], unique=False)
     op.create_index(
         "ix_products_category_price",
         "products",
         ["category", sa.literal_column("(list_price * (100 - discount_pct))")],
+        unique=False,
+    )
+    op.create_index(
+        "ix_products_discount",
+        "products",
+        [sa.literal_column("discount_pct DESC"), "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_products_price",
+        "products",
+        [sa.literal_column("(list_price * (100 - discount_pct))")],
         unique=False,
     )
     op.create_index(
@@ -1380,8 +1398,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("active"),
     )
     op.drop_index(op.f("ix_products_search_vector"), table_name="products", postgresql_using="gin")
+    op.drop_index("ix_products_price", table_name="products")
+    op.drop_index("ix_products_discount", table_name="products")
     op.drop_index("ix_products_category_price", table_name="products")
     op.drop_index(op.f("ix_products_category_id"), table_name="products")
+    op.drop_index("ix_products_category_discount", table_name="products")
     op.drop_table("products")
     op.drop_index(op.f("ix_money_exports_company_id"), table_name="money_exports")
     op.drop_table("money_exports")
