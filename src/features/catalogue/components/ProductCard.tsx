@@ -64,7 +64,7 @@ export function ProductCard({
           name,
         })}
         onPress={onAdd}
-        className="absolute bottom-2 right-2"
+        className="absolute bottom-1.5 right-1.5"
       />
     </View>
   );

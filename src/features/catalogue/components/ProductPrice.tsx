@@ -22,6 +22,8 @@ type Props = { product: Product; variant: 'heading' | 'hero' };
 export function ProductPrice({ product, variant }: Props) {
   const { t } = useTranslation();
   const price = formatMoney(product.listPrice);
+  // A card is narrow, and a price without a unit reads as that of one piece.
+  const hasUnit = variant === 'hero' || product.unit !== 'ud';
   return (
     <View>
       {hasDiscount(product) && (
@@ -37,7 +39,7 @@ export function ProductPrice({ product, variant }: Props) {
         <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(product.discountedPrice)}
         </Text>
-        <Text variant="caption">/{formatUnit(product.unit)}</Text>
+        {hasUnit && <Text variant="caption">/{formatUnit(product.unit)}</Text>}
       </View>
     </View>
   );

@@ -18,18 +18,19 @@ import type { ProductSearchState } from '../hooks/useProductSearch';
 import { FacetSheet } from './FacetSheet';
 import { FilterSheet } from './FilterSheet';
 
-function useSearchPlaceholder(): string {
+/** The count is of the whole catalogue, so a filtered search leaves it out. */
+function useSearchPlaceholder(isFiltered: boolean): string {
   const { t } = useTranslation();
   const categories = useProductCategories().data ?? [];
   const count = categories.reduce((sum, item) => sum + item.productCount, 0);
-  return count > 0
+  return count > 0 && !isFiltered
     ? t('catalogue.searchCount', { products: formatProductCount(count) })
     : t('catalogue.search');
 }
 
 export function SearchControls({ search }: { search: ProductSearchState }) {
   const { t } = useTranslation();
-  const placeholder = useSearchPlaceholder();
+  const placeholder = useSearchPlaceholder(search.filterCount > 0);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const [openFacet, setOpenFacet] = useState<Facet>();
 

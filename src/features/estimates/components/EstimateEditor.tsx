@@ -46,8 +46,9 @@ export function EstimateEditor({ estimate, onRefresh }: Props) {
       />
       <BottomBar>
         <EstimateRates lines={estimate.lines} />
-        <View className="flex-row gap-2.5">
+        <View className="flex-row gap-2">
           <Button
+            isCompact
             label={t('estimates.editor.addProduct')}
             icon={Store}
             variant="secondary"
@@ -59,6 +60,7 @@ export function EstimateEditor({ estimate, onRefresh }: Props) {
             }
           />
           <Button
+            isCompact
             label={t('estimates.editor.addLine')}
             icon={Plus}
             onPress={() => setOpenIndex(estimate.lines.length)}

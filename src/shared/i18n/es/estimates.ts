@@ -28,7 +28,7 @@ export const estimates: typeof english = {
     subtitle: 'Plantilla · precios sin IVA',
     exampleNotice:
       'Estos precios son solo un ejemplo. Toca una partida para poner los tuyos.',
-    addProduct: 'Añadir del catálogo',
+    addProduct: 'Añadir producto',
     addLine: 'Partida libre',
     pickerHint: 'Los m² se indican por m² de suelo',
     emptyTitle: 'Aún no hay partidas',
