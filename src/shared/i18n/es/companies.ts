@@ -44,8 +44,8 @@ export const companies: typeof english = {
   sentBudgetsHint:
     'Los presupuestos ya enviados conservan los datos con los que se enviaron.',
   missing: {
-    title: 'Completa los datos de tu empresa',
-    subtitle: 'Tu cliente los verá. Solo los escribes una vez.',
+    title: 'Completa tus datos',
+    subtitle: 'Solo una vez. Los verá tu cliente.',
     save: 'Guardar y continuar',
   },
 };
