@@ -75,6 +75,12 @@ export function calculateProfit(lines: BudgetLine[]) {
   };
 }
 
+/** Catalogue lines start at their cost, so a budget of them has no profit until it gets a markup. */
+export function isPricedAtCost(lines: BudgetLine[]): boolean {
+  const { profit, plannedCost } = calculateProfit(lines);
+  return Big(plannedCost).gt(0) && Big(profit).eq(0);
+}
+
 /**
  * The cost of the catalogue lines as a percentage of the taxable base, rounded up so that a share
  * over the limit never reads as the limit. Null unless some line has the reduced VAT rate.

@@ -6,6 +6,7 @@ import { useStore } from '@/shared/createStore';
 import { usePendingWrite } from '@/shared/infrastructure/queue';
 import type { Notice } from '@/shared/ui';
 import { findMovedPrice } from '../domain/lineEdits';
+import { isPricedAtCost } from '../domain/totals';
 import type { Budget } from '../domain/types';
 import { getMaterialsNotice } from '../labels';
 import { recoveryStore } from './useConflictRecovery';
@@ -36,6 +37,11 @@ export function useDraftNotices(
       icon: TrendingUp,
       message: t('budgets.movedPrices.notice', { count: movedPriceCount }),
       onPress: () => openSheet({ name: 'movedPrices' }),
+    },
+    isPricedAtCost(budget.lines) && {
+      icon: TrendingUp,
+      message: t('budgets.markup.notice'),
+      onPress: () => openSheet({ name: 'markup' }),
     },
     getMaterialsNotice(budget.lines),
   ];

@@ -109,6 +109,14 @@ test('markup shows in the private profit', async () => {
   expect(screen.getAllByText('Profit €10.00 · 20.0%')[0]).toBeOnTheScreen();
 });
 
+test('a draft priced at cost leads to the markup', async () => {
+  await renderBudget(buildBudget([buildProductLine()]));
+
+  await pressButton('Prices equal your cost. Add a markup.');
+
+  expect(await screen.findByText('Markup on cost')).toBeOnTheScreen();
+});
+
 test('10% VAT for all lines warns of materials above 40%', async () => {
   await renderBudget(
     buildBudget([buildProductLine({ qty: '3' }), buildLine()]),

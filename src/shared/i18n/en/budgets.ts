@@ -164,6 +164,7 @@ export const budgets = {
   },
   markup: {
     title: 'Apply markup',
+    notice: 'Prices equal your cost. Add a markup.',
     explanation:
       'Prices each line from your cost. Lines with no cost stay as they are.',
     label: 'Markup on cost',

@@ -168,6 +168,7 @@ export const budgets: typeof english = {
   },
   markup: {
     title: 'Aplicar margen',
+    notice: 'Vendes a tu coste. Aplica un margen.',
     explanation:
       'Calcula cada precio a partir de tu coste. Las partidas sin coste no cambian.',
     label: 'Margen sobre el coste',
