@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPage, renderScreen, StubFailure } from '@/testing';
 import type { PurchaseItem, SupplierOrder } from '../api';
 import { PurchaseListScreen } from '../screens/PurchaseListScreen';
@@ -65,6 +65,12 @@ async function renderList(
   return { ...result, listPurchases };
 }
 
+/** Also waits for the validation that a toggle starts. */
+async function toggleProduct(name: RegExp) {
+  const checkbox = await screen.findByRole('checkbox', { name });
+  await act(async () => fireEvent.press(checkbox));
+}
+
 test('an empty list says where its products come from', async () => {
   await renderList([]);
 
@@ -110,7 +116,7 @@ test('the suggested amount follows the selected products', async () => {
   await renderList();
   await pressButton('Mark as purchased');
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Grout/ }));
+  await toggleProduct(/Grout/);
 
   await waitFor(() =>
     expect(screen.getByLabelText('Amount paid, with VAT')).toHaveDisplayValue(
@@ -127,7 +133,7 @@ test('the expense is recorded at the typed amount, whatever the selection', asyn
     await screen.findByLabelText('Amount paid, with VAT'),
     '363',
   );
-  fireEvent.press(screen.getByRole('checkbox', { name: /Grout/ }));
+  await toggleProduct(/Grout/);
   await pressButton('Record expense');
 
   await screen.findByText('Expense recorded in Money');
