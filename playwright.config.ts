@@ -21,6 +21,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
+  // A test that passes only on a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
