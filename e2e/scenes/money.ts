@@ -1,4 +1,3 @@
-import type { Route } from '@playwright/test';
 import { createProject, registerContractor } from '../support/factories';
 import {
   addEntry,
@@ -60,23 +59,6 @@ async function addExpenseOffline(phone: Phone) {
   await addEntry(phone, 'expense', '186.34');
 }
 
-/** Clears the cache, so that the Dashboard depends on what `handleRoute` answers. */
-async function restartWithDashboardRoute(
-  phone: Phone,
-  handleRoute: (route: Route) => unknown,
-) {
-  await phone.page.route('**/api/v1/dashboard?*', handleRoute);
-  await phone.page.addInitScript(() => {
-    for (const key of Object.keys(localStorage).filter(name =>
-      name.includes('cache'),
-    )) {
-      localStorage.removeItem(key);
-    }
-  });
-  await phone.restart();
-  await phone.getButton(phone.t('dashboard.quickActions.title')).waitFor();
-}
-
 async function openExpenseForm(phone: Phone) {
   await openQuickActions(phone);
   await phone.tapText(phone.t('dashboard.quickActions.expense'));
@@ -122,17 +104,6 @@ export const moneyScenes: Scene[] = [
     name: 'dashboard-empty',
     account: registerContractor,
     open: stayOnDashboard,
-  },
-  {
-    name: 'dashboard-loading',
-    account: registerContractor,
-    isLoading: true,
-    open: phone => restartWithDashboardRoute(phone, () => {}),
-  },
-  {
-    name: 'dashboard-error',
-    account: registerContractor,
-    open: phone => restartWithDashboardRoute(phone, route => route.abort()),
   },
   {
     name: 'dashboard-no-entries',

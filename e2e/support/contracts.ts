@@ -46,8 +46,11 @@ export async function createRequestedMilestone({ hasMandate = false } = {}) {
   return { ...parties, milestonePath, fetchContract };
 }
 
+/** Excludes the preview's notification banner, which can start with the same title. */
 export function getMilestoneRow(phone: Phone, title: string) {
-  return phone.getButton(new RegExp(`^${title}`));
+  return phone
+    .getButton(new RegExp(`^${title}`))
+    .and(phone.page.locator(':not([data-testid=notification-banner])'));
 }
 
 async function controlBank(method: string, path: string, body: object) {

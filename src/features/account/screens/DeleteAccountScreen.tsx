@@ -37,6 +37,10 @@ export function DeleteAccountScreen() {
       <ScrollContent>
         <Notice tone="destructive" message={t('account.deletion.warning')} />
         <Text>{t(`account.deletion.scope.${role}`)}</Text>
+        <SectionTitle title={t('account.deletion.exportFirst')} />
+        <RowGroup>
+          <DataExportRow />
+        </RowGroup>
         <QueryView
           isInline
           query={termsQuery}
@@ -44,20 +48,15 @@ export function DeleteAccountScreen() {
         >
           {terms => <DeletionTermsRows terms={terms} />}
         </QueryView>
-        <SectionTitle title={t('account.deletion.exportFirst')} />
-        <RowGroup>
-          <DataExportRow />
-        </RowGroup>
+      </ScrollContent>
+      <BottomBar>
         <FormPasswordField
           form={form}
           name="password"
           label={t('account.password.current')}
           autoComplete="current-password"
           onSubmitEditing={submit}
-          className="mt-1"
         />
-      </ScrollContent>
-      <BottomBar>
         <FormError form={form} />
         <ConnectionHint />
         <Button

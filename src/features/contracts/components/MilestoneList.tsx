@@ -41,8 +41,9 @@ function MilestoneRow({
     const changeOrder = contract.budgets.find(
       ({ id }) => id === milestone.changeOrderId,
     );
+    // An untitled change order gives its number to the milestone's title.
     return (
-      changeOrder &&
+      changeOrder?.title &&
       t('contracts.fromChangeOrder', { number: changeOrder.version })
     );
   }
