@@ -37,7 +37,7 @@ export const ChapterRow = memo(function ChapterRow({
   const { t } = useTranslation();
   const title = name ?? t('budgets.noChapter');
   return (
-    <View className="flex-row items-center bg-muted px-4">
+    <View className="flex-row items-center bg-muted/70 px-4">
       <Pressable
         role="button"
         aria-expanded={isExpanded}
