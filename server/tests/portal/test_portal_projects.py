@@ -1,5 +1,7 @@
 from decimal import Decimal
 
+import pytest
+
 from plomada.budgets.models import BudgetState
 from plomada.contracts.models import MilestoneState
 from plomada.projects.models import ProjectMember, ProjectStatus
@@ -41,11 +43,12 @@ def test_cancelled_project_owes_nothing(project, member):
     assert list_projects(member)[0]["payments"]["outstanding"] == "0.00"
 
 
-def test_requested_milestone_awaits_an_answer(project, member):
+@pytest.mark.parametrize("state", [MilestoneState.REQUESTED, MilestoneState.APPROVED])
+def test_milestone_awaits_an_answer_or_a_transfer(project, member, state):
     milestone = create_contract(project).milestones[1]
-    milestone.state = MilestoneState.REQUESTED
+    milestone.state = state
 
-    assert list_projects(member)[0]["requestedMilestoneIds"] == [str(milestone.id)]
+    assert list_projects(member)[0]["awaitingMilestoneIds"] == [str(milestone.id)]
 
 
 def test_query_count_is_constant(contractor, member):

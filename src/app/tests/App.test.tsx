@@ -23,7 +23,7 @@ const PORTAL_PROJECT = {
   latestPhoto: null,
   payments: { paid: '400.00', outstanding: '810.00' },
   sentBudgets: [],
-  requestedMilestoneIds: [],
+  awaitingMilestoneIds: [],
 };
 const ROUTES = {
   'GET /projects': createPage([buildProject()]),

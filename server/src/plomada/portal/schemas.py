@@ -36,4 +36,4 @@ class PortalProjectResponse(ResponseSchema):
     latest_photo: MediaResponse | None = None
     payments: PaymentTotalsResponse | None = None
     sent_budgets: list[SentBudgetResponse] = Field(default_factory=list)
-    requested_milestone_ids: list[uuid.UUID] = Field(default_factory=list)
+    awaiting_milestone_ids: list[uuid.UUID] = Field(default_factory=list)

@@ -30,15 +30,13 @@ def _add_sent_budgets(projects: ProjectsById) -> None:
 
 
 def _add_payments(projects: ProjectsById) -> None:
-    is_requested = Milestone.state == MilestoneState.REQUESTED
-    for project_id, total, paid, requested_ids in db.session.execute(
+    is_awaiting = Milestone.state.in_([MilestoneState.REQUESTED, MilestoneState.APPROVED])
+    for project_id, total, paid, awaiting_ids in db.session.execute(
         select(
             Contract.project_id,
             func.sum(Milestone.amount),
             func.sum(Milestone.paid_amount),
-            func.array_agg(Milestone.id)
-            .aggregate_order_by(Milestone.position)
-            .filter(is_requested),
+            func.array_agg(Milestone.id).aggregate_order_by(Milestone.position).filter(is_awaiting),
         )
         .join(Contract.milestones)
         .where(Contract.project_id.in_(projects))
@@ -47,7 +45,7 @@ def _add_payments(projects: ProjectsById) -> None:
         project = projects[project_id]
         outstanding = ZERO if project.status is ProjectStatus.CANCELLED else total - paid
         project.payments = PaymentTotalsResponse(paid=paid, outstanding=outstanding)
-        project.requested_milestone_ids = list(requested_ids or [])
+        project.awaiting_milestone_ids = list(awaiting_ids or [])
 
 
 def list_portal_projects(user: User, query: PageQuery) -> Page[PortalProjectResponse]:

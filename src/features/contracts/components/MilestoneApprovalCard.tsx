@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMoney, formatRelativeDay } from '@/shared/i18n/format';
 import { useStackNavigation } from '@/shared/navigation';
-import { Card, QueryView, Row, RowsSkeleton, Text } from '@/shared/ui';
-import { hasAction } from '../domain/milestones';
+import { Button, Card, QueryView, Row, RowsSkeleton, Text } from '@/shared/ui';
+import { hasAction, isAwaitingTransfer } from '../domain/milestones';
 import { useContract } from '../hooks/useContract';
 import { ClientActions } from './ClientActions';
 
 type Props = { projectId: string; milestoneId: string };
 
-/** A requested milestone with the client's answers. Renders nothing once it is approved. */
+/** A milestone that awaits the client's answer or transfer. Renders nothing for any other. */
 export function MilestoneApprovalCard({ projectId, milestoneId }: Props) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -26,7 +26,11 @@ export function MilestoneApprovalCard({ projectId, milestoneId }: Props) {
         const milestone = contract?.milestones.find(
           ({ id }) => id === milestoneId,
         );
-        if (!contract || !milestone || !hasAction(milestone, 'approve')) {
+        if (!contract || !milestone) {
+          return null;
+        }
+        const isTransferDue = isAwaitingTransfer(contract, milestone);
+        if (!isTransferDue && !hasAction(milestone, 'approve')) {
           return null;
         }
         const stateName = t(`contracts.states.${milestone.state}`);
@@ -43,12 +47,20 @@ export function MilestoneApprovalCard({ projectId, milestoneId }: Props) {
               onPress={openMilestone}
             />
             <View className="gap-2.5 px-4 pb-4">
-              <ClientActions
-                contract={contract}
-                milestone={milestone}
-                isCompact
-                onTransferDue={openMilestone}
-              />
+              {isTransferDue ? (
+                <Button
+                  isCompact
+                  label={t('contracts.transfer.title')}
+                  onPress={openMilestone}
+                />
+              ) : (
+                <ClientActions
+                  contract={contract}
+                  milestone={milestone}
+                  isCompact
+                  onTransferDue={openMilestone}
+                />
+              )}
             </View>
           </Card>
         );

@@ -42,3 +42,13 @@ test('an approval with a mandate stays on the screen', async () => {
   await screen.findByText('Approved. It will be debited from your account.');
   expect(onNavigate).not.toHaveBeenCalled();
 });
+
+test('an approved milestone without a mandate still asks for its transfer', async () => {
+  const { milestones } = buildContract({ state: 'approved', actions: [] });
+
+  await renderCard({ milestones });
+
+  expect(
+    await screen.findByRole('button', { name: 'Pay by transfer' }),
+  ).toBeOnTheScreen();
+});

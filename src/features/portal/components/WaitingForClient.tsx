@@ -6,13 +6,13 @@ import { useStackNavigation } from '@/shared/navigation';
 import { Card, Row, SectionTitle, Text } from '@/shared/ui';
 import type { PortalProject } from '../usePortalProjects';
 
-/** The budgets and milestones of one project that await the client's answer. */
+/** The budgets and milestones of one project that await the client's answer or transfer. */
 export function WaitingForClient({ project }: { project: PortalProject }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { id: projectId, sentBudgets, requestedMilestoneIds } = project;
+  const { id: projectId, sentBudgets, awaitingMilestoneIds } = project;
 
-  if (sentBudgets.length + requestedMilestoneIds.length === 0) {
+  if (sentBudgets.length + awaitingMilestoneIds.length === 0) {
     return null;
   }
   return (
@@ -39,7 +39,7 @@ export function WaitingForClient({ project }: { project: PortalProject }) {
           />
         </Card>
       ))}
-      {requestedMilestoneIds.map(milestoneId => (
+      {awaitingMilestoneIds.map(milestoneId => (
         <MilestoneApprovalCard
           key={milestoneId}
           projectId={projectId}

@@ -3771,6 +3771,8 @@ export interface components {
         PortalProjectResponse: {
             /** Address */
             address: string;
+            /** Awaitingmilestoneids */
+            awaitingMilestoneIds: string[];
             /** Companyname */
             companyName: string;
             /** Companyphone */
@@ -3793,8 +3795,6 @@ export interface components {
              * Format: date
              */
             plannedEndDate: string;
-            /** Requestedmilestoneids */
-            requestedMilestoneIds: string[];
             /** Sentbudgets */
             sentBudgets: components["schemas"]["SentBudgetResponse"][];
             /**
