@@ -4,14 +4,17 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from http import HTTPStatus
 from typing import IO
+from urllib.parse import quote
 
 import boto3
+from botocore.auth import S3SigV4QueryAuth
+from botocore.awsrequest import AWSRequest
 from botocore.config import Config
+from botocore.credentials import Credentials
 from botocore.exceptions import BotoCoreError, ClientError
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings
 
-from plomada.core.s3_signing import DownloadUrlSigner
 from plomada.core.storage import StorageUnavailableError
 
 URL_LIFETIME_SECONDS = 3600
@@ -59,12 +62,12 @@ class S3Storage:
             config=CLIENT_CONFIG,
         )
         # boto3 decides whether the bucket's name goes in the host or in the path.
-        self.download_signer = DownloadUrlSigner(
-            bucket_url=self._sign_url("get_object", Key="key").partition("key?")[0],
-            region=settings.region,
-            access_key_id=settings.access_key_id,
-            secret_access_key=settings.secret_access_key.get_secret_value(),
-            lifetime_seconds=URL_LIFETIME_SECONDS,
+        self.bucket_url = self._sign_url("get_object", Key="key").partition("key?")[0]
+        credentials = Credentials(
+            settings.access_key_id, settings.secret_access_key.get_secret_value()
+        )
+        self.download_signer = S3SigV4QueryAuth(
+            credentials, "s3", settings.region, URL_LIFETIME_SECONDS
         )
 
     def _sign_url(self, operation: str, **parameters: str | int) -> str:
@@ -76,7 +79,10 @@ class S3Storage:
         return self._sign_url("put_object", Key=key, ContentType=content_type, ContentLength=size)
 
     def create_download_url(self, key: str) -> str:
-        return self.download_signer.sign_url(key)
+        # A list signs two URLs for each photo, and the client would resolve its endpoint for each.
+        request = AWSRequest("GET", self.bucket_url + quote(key))
+        self.download_signer.add_auth(request)
+        return str(request.url)
 
     @_translate_errors()
     def get_object_size(self, key: str) -> int | None:
