@@ -233,6 +233,7 @@ test('a refused mandate is replaced and then cancelled', async ({
   await expect(phone.getText('Cancel the direct debit?')).toBeVisible();
   await phone.tapButton('Cancel direct debit');
 
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   await expect(phone.getText('Cancelled')).toBeVisible();
   await expect(phone.getButton('Approve')).toBeVisible();
 });
